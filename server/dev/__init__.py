@@ -1,0 +1,1 @@
+"""Development tooling. A deployment works without this package."""

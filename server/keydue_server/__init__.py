@@ -1,0 +1,1 @@
+"""Keydue's server: end-to-end encrypted sync, exchange rates and usage counts."""

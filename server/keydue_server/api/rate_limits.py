@@ -1,0 +1,52 @@
+"""Request rate limits."""
+
+from ipaddress import IPv6Address, IPv6Network, ip_address
+
+from flask import Flask, request
+from flask_limiter import Limiter
+
+from keydue_server.auth import get_current_device
+from keydue_server.config import Settings, get_settings
+
+# One subscriber controls a whole /64.
+IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
+REDIS_TIMEOUT_SECONDS = 1
+
+
+def get_address_key() -> str:
+    try:
+        address = ip_address(request.remote_addr or "")
+    except ValueError:
+        return "unknown"
+    if isinstance(address, IPv6Address):
+        network = IPv6Network((int(address), IPV6_SUBSCRIBER_PREFIX_LENGTH), strict=False)
+        return str(address.ipv4_mapped or network)
+    return str(address)
+
+
+limiter = Limiter(
+    get_address_key,
+    application_limits=[lambda: get_settings().rate_limit_per_address],
+    headers_enabled=True,
+    # Sync keeps working, with per-worker limits, while Redis is down.
+    in_memory_fallback_enabled=True,
+)
+
+limit_per_device = limiter.shared_limit(
+    lambda: get_settings().rate_limit_per_device,
+    scope="device",
+    key_func=lambda: get_current_device().id,
+)
+
+limit_registrations = limiter.shared_limit(
+    lambda: get_settings().rate_limit_registration, scope="registration"
+)
+
+
+def init_rate_limits(app: Flask, settings: Settings) -> None:
+    app.config["RATELIMIT_STORAGE_URI"] = settings.redis_url or "memory://"
+    app.config["RATELIMIT_STORAGE_OPTIONS"] = {
+        "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+        "socket_timeout": REDIS_TIMEOUT_SECONDS,
+    }
+    limiter.init_app(app)

@@ -1,0 +1,34 @@
+"""The SQLAlchemy extension, its engine options and migrations."""
+
+from pathlib import Path
+
+from flask import Flask
+from flask_migrate import Migrate
+from flask_sqlalchemy import SQLAlchemy
+
+from keydue_server.config import Settings, build_engine_url
+from keydue_server.models import Base
+
+MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+CONNECT_TIMEOUT_SECONDS = 5
+POOL_TIMEOUT_SECONDS = 10
+
+db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+
+
+def init_database(app: Flask, settings: Settings) -> None:
+    app.config["SQLALCHEMY_DATABASE_URI"] = build_engine_url(settings.database_url)
+    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
+        # Under REPEATABLE READ, a read before the vault lock would fix a snapshot that lacks
+        # the previous lock holder's writes.
+        "isolation_level": "READ COMMITTED",
+        # Keeps ciphertext and token hashes out of exception messages, and so out of logs.
+        "hide_parameters": True,
+        "pool_pre_ping": True,
+        "pool_size": settings.database_pool_size,
+        "max_overflow": 0,
+        "pool_timeout": POOL_TIMEOUT_SECONDS,
+        "connect_args": {"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+    }
+    db.init_app(app)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))

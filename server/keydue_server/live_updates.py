@@ -1,0 +1,66 @@
+"""Socket.IO: tells a vault's other devices to pull."""
+
+from collections.abc import Iterable
+
+from flask import Flask, request
+from flask_socketio import ConnectionRefusedError as SocketRefusedError
+from flask_socketio import SocketIO, disconnect
+from sqlalchemy import select
+
+from keydue_server import quotas
+from keydue_server.auth import AuthenticatedDevice, authenticate_device
+from keydue_server.config import Settings
+from keydue_server.database import db
+from keydue_server.errors import ErrorCode
+from keydue_server.models import Device
+
+CHANGED_EVENT = "changed"
+
+socketio = SocketIO()
+
+
+def init_live_updates(app: Flask, settings: Settings) -> None:
+    socketio.init_app(
+        app,
+        async_mode="gevent",
+        message_queue=settings.redis_url,
+        # Long polling would need sticky sessions.
+        transports=["websocket"],
+        # No Origin check: the credential is an explicit token, which no browser attaches itself.
+        cors_allowed_origins=[],
+        max_http_buffer_size=quotas.MAX_SOCKET_MESSAGE_BYTES,
+    )
+
+
+@socketio.on("connect")
+def accept_connection(auth: object = None) -> None:
+    """Authenticate `{token}` and make this the device's only connection."""
+    caller = authenticate_device(auth.get("token") if isinstance(auth, dict) else None)
+    device = db.session.get(Device, caller.id, with_for_update=True) if caller else None
+    if device is None:
+        raise SocketRefusedError(ErrorCode.UNAUTHORIZED.value)
+    previous_socket_id = device.socket_id
+    device.socket_id = request.sid  # type: ignore[attr-defined]  # Flask-SocketIO adds it.
+    db.session.commit()
+    disconnect_sockets([previous_socket_id])
+
+
+def notify_other_devices(caller: AuthenticatedDevice) -> None:
+    """Emit CHANGED_EVENT to the vault's devices except `caller`. Call it after the commit."""
+    with db.engine.connect() as connection:
+        socket_ids = connection.scalars(
+            select(Device.socket_id).where(
+                Device.vault_id == caller.vault_id,
+                Device.id != caller.id,
+                Device.socket_id.is_not(None),
+            )
+        ).all()
+    for socket_id in socket_ids:
+        socketio.emit(CHANGED_EVENT, to=socket_id)
+
+
+def disconnect_sockets(socket_ids: Iterable[str | None]) -> None:
+    """Close each connection that is still open, on whichever worker holds it."""
+    for socket_id in socket_ids:
+        if socket_id is not None:
+            disconnect(sid=socket_id, namespace="/")

@@ -1,0 +1,1 @@
+"""Adding a device to a vault with the recovery key."""
