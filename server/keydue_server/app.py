@@ -14,7 +14,9 @@ from keydue_server.devices.routes import blueprint as devices_blueprint
 from keydue_server.events.routes import blueprint as events_blueprint
 from keydue_server.health.routes import blueprint as health_blueprint
 from keydue_server.live_updates import init_live_updates
+from keydue_server.mail import init_mail
 from keydue_server.pairings.routes import blueprint as pairings_blueprint
+from keydue_server.rates.commands import rates_commands
 from keydue_server.rates.routes import blueprint as rates_blueprint
 from keydue_server.records.routes import blueprint as records_blueprint
 from keydue_server.recovery.routes import blueprint as recovery_blueprint
@@ -45,6 +47,8 @@ def create_app(settings: Settings | None = None) -> Flask:
     init_api(app, BLUEPRINTS)
     init_error_handlers(app)
     init_live_updates(app, settings)
+    init_mail(app, settings)
+    app.cli.add_command(rates_commands)
     app.after_request(_add_default_headers)
 
     proxy_count = settings.trusted_proxy_count

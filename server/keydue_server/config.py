@@ -1,17 +1,18 @@
 """Settings, read from environment variables of the same names in upper case."""
 
+from flask import current_app
 from limits import parse_many
 from pydantic import Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
-from flask import current_app
 from sqlalchemy import URL, make_url
+from sqlalchemy.exc import ArgumentError
 
 
 class Settings(BaseSettings):
     # Validation errors omit their input because DATABASE_URL and REDIS_URL hold passwords.
     model_config = SettingsConfigDict(frozen=True, env_ignore_empty=True, hide_input_in_errors=True)
 
-    database_url: str = Field(pattern=r"^(mysql|mariadb)(\+pymysql)?://", repr=False)
+    database_url: str = Field(repr=False)
     database_pool_size: int = Field(default=10, ge=1)
     redis_url: str | None = Field(default=None, repr=False)
     trusted_proxy_count: int = Field(default=0, ge=0)
@@ -30,6 +31,12 @@ class Settings(BaseSettings):
     mail_username: str | None = None
     mail_password: SecretStr | None = None
 
+    @field_validator("database_url")
+    @classmethod
+    def validate_database_url(cls, database_url: str) -> str:
+        build_engine_url(database_url)
+        return database_url
+
     @field_validator("rate_limit_per_address", "rate_limit_per_device", "rate_limit_registration")
     @classmethod
     def validate_rate_limit(cls, rate_limit: str) -> str:
@@ -45,5 +52,10 @@ def get_settings() -> Settings:
 
 def build_engine_url(database_url: str) -> URL:
     """Select PyMySQL, which yields to gevent during a query, and the utf8mb4 character set."""
-    url = make_url(database_url).set(drivername="mysql+pymysql")
-    return url.update_query_dict({"charset": "utf8mb4"})
+    try:
+        url = make_url(database_url)
+    except (ArgumentError, ValueError):
+        url = None
+    if url is None or url.get_backend_name() not in ("mysql", "mariadb") or not url.database:
+        raise ValueError("DATABASE_URL is not of the form mysql://user:password@host:port/database")
+    return url.set(drivername="mysql+pymysql").update_query_dict({"charset": "utf8mb4"})

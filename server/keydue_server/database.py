@@ -5,6 +5,7 @@ from pathlib import Path
 from flask import Flask
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
+from sqlalchemy import exc
 
 from keydue_server.config import Settings, build_engine_url
 from keydue_server.models import Base
@@ -12,6 +13,8 @@ from keydue_server.models import Base
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 10
+# A lost connection, a lock timeout or an exhausted pool: the request can be retried.
+UNAVAILABLE_ERRORS = (exc.OperationalError, exc.TimeoutError)
 
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
 

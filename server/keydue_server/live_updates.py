@@ -3,14 +3,14 @@
 from collections.abc import Iterable
 
 from flask import Flask, request
-from flask_socketio import ConnectionRefusedError as SocketRefusedError
 from flask_socketio import SocketIO, disconnect
+from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 from sqlalchemy import select
 
 from keydue_server import quotas
 from keydue_server.auth import AuthenticatedDevice, authenticate_device
 from keydue_server.config import Settings
-from keydue_server.database import db
+from keydue_server.database import UNAVAILABLE_ERRORS, db
 from keydue_server.errors import ErrorCode
 from keydue_server.models import Device
 
@@ -20,7 +20,7 @@ socketio = SocketIO()
 
 
 def init_live_updates(app: Flask, settings: Settings) -> None:
-    socketio.init_app(
+    socketio.init_app(  # type: ignore[call-arg]  # The stubs omit `transports`.
         app,
         async_mode="gevent",
         message_queue=settings.redis_url,
@@ -35,12 +35,21 @@ def init_live_updates(app: Flask, settings: Settings) -> None:
 @socketio.on("connect")
 def accept_connection(auth: object = None) -> None:
     """Authenticate `{token}` and make this the device's only connection."""
-    caller = authenticate_device(auth.get("token") if isinstance(auth, dict) else None)
+    sync_token = auth.get("token") if isinstance(auth, dict) else None
+    socket_id = request.sid  # type: ignore[attr-defined]  # Flask-SocketIO adds it.
+    try:
+        _replace_socket(sync_token, socket_id)
+    except UNAVAILABLE_ERRORS as error:
+        raise SocketRefusedError(ErrorCode.SERVICE_UNAVAILABLE.value) from error
+
+
+def _replace_socket(sync_token: object, socket_id: str) -> None:
+    caller = authenticate_device(sync_token)
     device = db.session.get(Device, caller.id, with_for_update=True) if caller else None
     if device is None:
         raise SocketRefusedError(ErrorCode.UNAUTHORIZED.value)
     previous_socket_id = device.socket_id
-    device.socket_id = request.sid  # type: ignore[attr-defined]  # Flask-SocketIO adds it.
+    device.socket_id = socket_id
     db.session.commit()
     disconnect_sockets([previous_socket_id])
 

@@ -2,11 +2,11 @@
 
 from flask import Flask, Response, current_app, jsonify, request
 from marshmallow import fields
-from sqlalchemy.exc import OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug import exceptions
 
 from keydue_server.api.fields import ApiSchema
+from keydue_server.api.rate_limits import get_retry_after_seconds
+from keydue_server.database import UNAVAILABLE_ERRORS
 from keydue_server.errors import STATUS_BY_ERROR_CODE, ApiError, ErrorCode
 
 UNAVAILABLE_RETRY_AFTER_SECONDS = 5
@@ -29,6 +29,8 @@ def _handle_exception(exception: Exception) -> Response:
     response.status_code = STATUS_BY_ERROR_CODE[error.code]
     if error.code is ErrorCode.UNAUTHORIZED:
         response.headers["WWW-Authenticate"] = "Bearer"
+    elif error.code is ErrorCode.RATE_LIMITED:
+        response.headers["Retry-After"] = str(get_retry_after_seconds())
     elif error.code is ErrorCode.SERVICE_UNAVAILABLE:
         response.headers["Retry-After"] = str(UNAVAILABLE_RETRY_AFTER_SECONDS)
     elif isinstance(exception, exceptions.MethodNotAllowed):
@@ -52,7 +54,7 @@ def _convert_exception(exception: Exception) -> ApiError:
             return ApiError(ErrorCode.RATE_LIMITED, f"request rate exceeds {exception.description}")
         case exceptions.BadRequest():
             return ApiError(ErrorCode.INVALID_REQUEST, "request is malformed or incomplete")
-        case OperationalError() | PoolTimeoutError():
+        case _ if isinstance(exception, UNAVAILABLE_ERRORS):
             current_app.logger.error("database error in %s: %s", request.endpoint, exception)
             return ApiError(ErrorCode.SERVICE_UNAVAILABLE, "database is unavailable")
         case _:

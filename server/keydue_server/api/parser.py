@@ -17,7 +17,7 @@ MAX_REPORTED_ERROR_COUNT = 5
 class RequestParser(FlaskParser):
     DEFAULT_VALIDATION_STATUS = 400
 
-    def load_json(self, req: Request, schema: Schema) -> Any:
+    def load_json(self, req: Request, schema: Schema) -> object:
         """Parse with orjson, which rejects deep nesting, NaN and lone surrogates."""
         if not req.is_json:
             raise ApiError(ErrorCode.INVALID_REQUEST, "Content-Type is not application/json")

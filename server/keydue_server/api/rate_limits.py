@@ -1,5 +1,7 @@
 """Request rate limits."""
 
+import math
+import time
 from ipaddress import IPv6Address, IPv6Network, ip_address
 
 from flask import Flask, request
@@ -27,7 +29,6 @@ def get_address_key() -> str:
 limiter = Limiter(
     get_address_key,
     application_limits=[lambda: get_settings().rate_limit_per_address],
-    headers_enabled=True,
     # Sync keeps working, with per-worker limits, while Redis is down.
     in_memory_fallback_enabled=True,
 )
@@ -41,6 +42,13 @@ limit_per_device = limiter.shared_limit(
 limit_registrations = limiter.shared_limit(
     lambda: get_settings().rate_limit_registration, scope="registration"
 )
+
+
+def get_retry_after_seconds() -> int:
+    """Return the time until the limit that the current request exceeded is reset."""
+    exceeded_limit = limiter.current_limit
+    reset_at = 0 if exceeded_limit is None else exceeded_limit.reset_at
+    return max(1, math.ceil(reset_at - time.time()))
 
 
 def init_rate_limits(app: Flask, settings: Settings) -> None:

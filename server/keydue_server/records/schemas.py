@@ -37,7 +37,7 @@ class RecordBatchSchema(ApiSchema):
     )
 
     @pre_load
-    def validate_batch_length(self, body: Any, **_kwargs: Any) -> Any:
+    def validate_batch_length(self, body: object, **_kwargs: Any) -> object:
         """Check the length first; a field validator would run after loading every element."""
         records = body.get("records") if isinstance(body, dict) else None
         if isinstance(records, list) and len(records) > MAX_RECORDS_PER_BATCH:

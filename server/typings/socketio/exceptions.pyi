@@ -1,0 +1,3 @@
+# The part of python-socketio that the server uses. The package has no type annotations.
+
+class ConnectionRefusedError(Exception): ...
