@@ -1,0 +1,8 @@
+import "@formatjs/intl-pluralrules/locale-data/en.js";
+import type { Language } from "@/domain/settings";
+
+import { englishMessages } from "./locales/en";
+
+export function loadLanguage(_language: Language): object {
+  return englishMessages;
+}

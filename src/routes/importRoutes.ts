@@ -1,0 +1,1 @@
+export type ImportRoutes = { Import: undefined; Export: undefined };

@@ -1,0 +1,3 @@
+export type PremiumRoutes = {
+  Premium: { reason: "entryLimit" | "subscriptionLimit" | "sync" | "export" } | undefined;
+};

@@ -1,0 +1,1 @@
+export type SubscriptionRoutes = { SubscriptionDetail: { subscriptionId: string } };

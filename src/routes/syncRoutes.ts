@@ -1,0 +1,7 @@
+export type SyncRoutes = {
+  Sync: undefined;
+  JoinVault: undefined;
+  RecoverFromCloud: undefined;
+  RecoveryKey: undefined;
+  ResetPinWithRecoveryKey: undefined;
+};

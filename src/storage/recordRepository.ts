@@ -1,0 +1,122 @@
+import type { SqlConnection } from "@/services/sqlConnection";
+
+import {
+  compareRecords,
+  getRecordItemId,
+  type ItemRecord,
+  type RecordCipher,
+  type VaultRecord,
+} from "./record";
+
+const WRITE_BATCH_SIZE = 250;
+/** Binds a list of any length as one JSON parameter. */
+const IN_JSON_LIST = "IN (SELECT value FROM json_each(?))";
+
+export type ProgressListener = (completedCount: number, totalCount: number) => void;
+
+interface RecordRow {
+  id: string;
+  envelope: Uint8Array;
+}
+
+export interface DecryptedRows {
+  records: ItemRecord[];
+  damagedRecordIds: string[];
+}
+
+function decryptRows(cipher: RecordCipher, rows: RecordRow[]): DecryptedRows {
+  const records: ItemRecord[] = [];
+  const damagedRecordIds: string[] = [];
+  for (const row of rows) {
+    const record = cipher.decryptRecord(row.id, row.envelope);
+    if (record?.item) records.push(record);
+    else damagedRecordIds.push(row.id);
+  }
+  return { records, damagedRecordIds };
+}
+
+export async function readCurrentRecords(sql: SqlConnection, cipher: RecordCipher): Promise<DecryptedRows> {
+  return decryptRows(
+    cipher,
+    await sql.getAllAsync("SELECT id, envelope FROM records WHERE is_current = 1", []),
+  );
+}
+
+/** Returns the readable records of each of `itemIds`, oldest first. */
+export async function readHistories(
+  sql: SqlConnection,
+  cipher: RecordCipher,
+  itemIds: string[],
+): Promise<Map<string, ItemRecord[]>> {
+  const rows = await sql.getAllAsync<RecordRow>(
+    `SELECT id, envelope FROM records WHERE is_tombstone = 0 AND item_id ${IN_JSON_LIST}`,
+    [JSON.stringify(itemIds)],
+  );
+  const histories = new Map<string, ItemRecord[]>(itemIds.map((itemId) => [itemId, []]));
+  for (const record of decryptRows(cipher, rows).records) histories.get(record.item.id)?.push(record);
+  for (const history of histories.values()) history.sort(compareRecords);
+  return histories;
+}
+
+/** Lists the rows of `itemIds` that are not tombstones, whether or not they are readable. */
+export function listRecordIds(
+  sql: SqlConnection,
+  itemIds: string[],
+): Promise<{ id: string; itemId: string }[]> {
+  return sql.getAllAsync(
+    `SELECT id, item_id AS itemId FROM records WHERE is_tombstone = 0 AND item_id ${IN_JSON_LIST}`,
+    [JSON.stringify(itemIds)],
+  );
+}
+
+/** Tells what is stored under each of `recordIds`. Ids without a row are absent from the result. */
+export async function readStoredTypes(
+  sql: SqlConnection,
+  recordIds: string[],
+): Promise<Map<string, "record" | "tombstone">> {
+  const rows = await sql.getAllAsync<{ id: string; isTombstone: number }>(
+    `SELECT id, is_tombstone AS isTombstone FROM records WHERE id ${IN_JSON_LIST}`,
+    [JSON.stringify(recordIds)],
+  );
+  return new Map(rows.map((row) => [row.id, row.isTombstone ? "tombstone" : "record"]));
+}
+
+interface WriteOptions {
+  isCurrent: (record: VaultRecord) => boolean;
+  onProgress?: ProgressListener;
+}
+
+/** Inserts `records`, replacing rows with the same id. Each batch awaits SQLite, which lets the UI render. */
+export async function writeRecords(
+  sql: SqlConnection,
+  cipher: RecordCipher,
+  records: VaultRecord[],
+  { isCurrent, onProgress }: WriteOptions,
+): Promise<void> {
+  for (let offset = 0; offset < records.length; offset += WRITE_BATCH_SIZE) {
+    const batch = records.slice(offset, offset + WRITE_BATCH_SIZE);
+    await sql.runAsync(
+      `INSERT OR REPLACE INTO records (id, item_id, is_current, is_tombstone, envelope)
+       VALUES ${batch.map(() => "(?, ?, ?, ?, ?)").join()}`,
+      batch.flatMap((record) => [
+        record.id,
+        getRecordItemId(record),
+        Number(isCurrent(record)),
+        Number(!record.item),
+        cipher.encryptRecord(record),
+      ]),
+    );
+    onProgress?.(offset + batch.length, records.length);
+  }
+}
+
+export async function setCurrentFlags(
+  sql: SqlConnection,
+  recordIds: string[],
+  isCurrent: boolean,
+): Promise<void> {
+  await sql.runAsync(`UPDATE records SET is_current = ? WHERE id ${IN_JSON_LIST}`, [
+    Number(isCurrent),
+    JSON.stringify(recordIds),
+  ]);
+}

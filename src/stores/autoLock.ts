@@ -1,0 +1,69 @@
+import type { AppLifecycle } from "@/services/appLifecycle";
+
+import type { SessionStore } from "./sessionStore";
+
+/** The longest that a system dialog can keep the vault open beyond the auto-lock setting. */
+const SYSTEM_DIALOG_TIMEOUT_MS = 120_000;
+
+export interface AutoLock {
+  /**
+   * Wrap a file picker, share sheet, store, permission or biometric dialog in this.
+   * Android reports them as "background", which would otherwise lock at once under "Immediately".
+   */
+  runWithSystemDialog: <Result>(showDialog: () => Promise<Result>) => Promise<Result>;
+  /** For a root that can render before the "active" event arrives. */
+  lockIfExpired: () => void;
+}
+
+interface BackgroundPeriod {
+  startedAt: number;
+  monotonicStartedAt: number;
+  timeoutMs: number;
+  timer: ReturnType<typeof setTimeout>;
+}
+
+export function createAutoLock(session: SessionStore, appLifecycle: AppLifecycle): AutoLock {
+  let openDialogCount = 0;
+  let backgroundPeriod: BackgroundPeriod | null = null;
+
+  function lockIfExpired(): void {
+    if (!backgroundPeriod) return;
+    // The user can set the wall clock, and the monotonic clock stops during sleep, so both are checked.
+    const wallElapsedMs = Date.now() - backgroundPeriod.startedAt;
+    const monotonicElapsedMs = performance.now() - backgroundPeriod.monotonicStartedAt;
+    if (wallElapsedMs < 0 || Math.max(wallElapsedMs, monotonicElapsedMs) >= backgroundPeriod.timeoutMs) {
+      session.lockVault();
+    }
+  }
+
+  function startBackgroundPeriod(): BackgroundPeriod {
+    const timeoutMs = Math.max(
+      session.getState().autoLockSec * 1000,
+      openDialogCount > 0 ? SYSTEM_DIALOG_TIMEOUT_MS : 0,
+    );
+    // The timer fires only if the system keeps JavaScript running; the check on return covers the rest.
+    const timer = setTimeout(session.lockVault, timeoutMs);
+    return { startedAt: Date.now(), monotonicStartedAt: performance.now(), timeoutMs, timer };
+  }
+
+  appLifecycle.subscribe((visibility) => {
+    if (visibility === "background") backgroundPeriod ??= startBackgroundPeriod();
+    lockIfExpired();
+    if (visibility === "active") {
+      clearTimeout(backgroundPeriod?.timer);
+      backgroundPeriod = null;
+    }
+  });
+
+  return {
+    async runWithSystemDialog(showDialog) {
+      openDialogCount += 1;
+      try {
+        return await showDialog();
+      } finally {
+        openDialogCount -= 1;
+      }
+    },
+    lockIfExpired,
+  };
+}
