@@ -1,0 +1,80 @@
+import type { LucideIcon } from "lucide-react-native";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import type { ButtonAction } from "./Button";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+import { useTheme } from "./theme";
+import { FLOATING_SHADOW, RADIUS, SPACING, TAB_BAR_HEIGHT, TEXT_VARIANTS } from "./tokens";
+import { Touchable } from "./Touchable";
+
+interface Tab extends ButtonAction {
+  icon: LucideIcon;
+  isSelected: boolean;
+}
+
+function useTabBarBottom(): number {
+  return Math.max(useSafeAreaInsets().bottom + SPACING.xs, SPACING.lg);
+}
+
+/** The distance from the bottom of the screen to the free space above the tab bar. */
+export function useTabBarInset(): number {
+  return useTabBarBottom() + TAB_BAR_HEIGHT + SPACING.md;
+}
+
+export function TabBar({ tabs }: { tabs: Tab[] }): ReactNode {
+  const { colors } = useTheme();
+  const bottom = useTabBarBottom();
+  return (
+    <View
+      role="tablist"
+      style={[styles.bar, { bottom, backgroundColor: colors.card, borderColor: colors.border }]}
+    >
+      {tabs.map(({ label, icon, isSelected, onPress }) => (
+        <Touchable
+          key={label}
+          role="tab"
+          aria-label={label}
+          aria-selected={isSelected}
+          onPress={onPress}
+          style={[styles.tab, isSelected && { backgroundColor: colors.fill }]}
+        >
+          <Icon icon={icon} color={isSelected ? "text" : "secondaryText"} />
+          {/* As in the system's tab bars, labels keep their size at every text size. */}
+          <Text
+            color={isSelected ? "text" : "secondaryText"}
+            allowFontScaling={false}
+            numberOfLines={1}
+            style={TEXT_VARIANTS.badge}
+          >
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: "absolute",
+    left: SPACING.lg,
+    right: SPACING.lg,
+    height: TAB_BAR_HEIGHT,
+    flexDirection: "row",
+    padding: 3,
+    borderWidth: 1,
+    borderRadius: RADIUS.pill,
+    boxShadow: FLOATING_SHADOW,
+  },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADIUS.pill,
+  },
+});

@@ -1,0 +1,82 @@
+import { type ReactNode, use, useEffect, useId } from "react";
+import { StyleSheet, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { useStore } from "zustand";
+
+import { useTabBarInset } from "./TabBar";
+import { Text } from "./Text";
+import { useTheme } from "./theme";
+import { ToastContext } from "./toast";
+import { FLOATING_SHADOW, RADIUS, SPACING } from "./tokens";
+import { Touchable } from "./Touchable";
+
+const TOAST_DURATION_MS = 6000;
+
+export function ToastHost(): ReactNode {
+  const store = use(ToastContext);
+  const { toast, hostIds, hideToast } = useStore(store);
+  const hostId = useId();
+  const { colors } = useTheme();
+  const keyboardHeight = useKeyboardState((state) => state.height);
+  const bottom = Math.max(useTabBarInset(), keyboardHeight + SPACING.md);
+
+  useEffect(() => {
+    // An earlier toast would cover the buttons of a sheet that has just opened.
+    if (store.getState().hostIds.length > 0) store.getState().hideToast();
+    store.setState((state) => ({ hostIds: [...state.hostIds, hostId] }));
+    return () => store.setState((state) => ({ hostIds: state.hostIds.filter((id) => id !== hostId) }));
+  }, [store, hostId]);
+
+  useEffect(() => {
+    const timer = toast ? setTimeout(hideToast, TOAST_DURATION_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [toast, hideToast]);
+
+  if (!toast || hostIds.at(-1) !== hostId) return null;
+
+  function runAction(): void {
+    hideToast();
+    toast?.action?.onPress();
+  }
+
+  return (
+    <View style={[styles.host, { bottom }]}>
+      {/* A toast without an action lets taps through to the controls that it covers. */}
+      <View style={[styles.toast, !toast.action && styles.passive, { backgroundColor: colors.primary }]}>
+        <Text role="status" variant="control" color="onPrimary" numberOfLines={6} style={styles.message}>
+          {toast.message}
+        </Text>
+        {toast.action && (
+          <Touchable onPress={runAction} style={styles.action}>
+            <Text variant="control" color="onPrimary" isCentered style={styles.actionLabel}>
+              {toast.action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: {
+    position: "absolute",
+    left: SPACING.lg,
+    right: SPACING.lg,
+    alignItems: "center",
+    pointerEvents: "box-none",
+  },
+  toast: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.lg,
+    maxWidth: "100%",
+    paddingHorizontal: 20,
+    borderRadius: RADIUS.sheet,
+    boxShadow: FLOATING_SHADOW,
+  },
+  passive: { pointerEvents: "none" },
+  message: { flexShrink: 1, marginVertical: SPACING.md },
+  action: { justifyContent: "center", maxWidth: "50%" },
+  actionLabel: { textDecorationLine: "underline" },
+});
