@@ -6,3 +6,7 @@ jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
 );
+
+afterEach(() => {
+  if (jest.isMockFunction(Date.now)) Date.now.mockRestore();
+});

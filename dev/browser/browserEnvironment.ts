@@ -1,0 +1,37 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { getLocales } from "expo-localization";
+import { openDatabaseAsync } from "expo-sqlite";
+
+import { appLifecycle } from "@/adapters/appLifecycle";
+import { liveUpdates } from "@/adapters/liveUpdates";
+
+import { type DevEnvironment, getDevApiUrl } from "../devEnvironment";
+import { createFakeClipboard } from "../fakeClipboard";
+import { createFakeServices } from "../fakeServices";
+import { FakeDatePicker, FakeQrScanner } from "../fakeViews";
+import { browserCryptography } from "./browserCryptography";
+import { browserFiles } from "./browserFiles";
+import { showControlMenu } from "./controlMenu";
+
+export const environment: DevEnvironment = {
+  createServices: () => ({
+    ...createFakeServices(AsyncStorage),
+    apiUrl: new URLSearchParams(location.search).get("apiUrl") ?? getDevApiUrl(location.hostname),
+    openSqlConnection: () => openDatabaseAsync("vault.db"),
+    getDeviceLocales: getLocales,
+    keychain: AsyncStorage,
+    preferences: AsyncStorage,
+    appLifecycle,
+    clipboard: createFakeClipboard(navigator.clipboard),
+    cryptography: browserCryptography,
+    files: browserFiles,
+    liveUpdates,
+    DatePicker: FakeDatePicker,
+    QrScanner: FakeQrScanner,
+  }),
+  showControls(controls, app) {
+    // For the browser console and for Playwright, whose screenshots must not show the menu.
+    Object.assign(globalThis, { keydue: { ...app, controls } });
+    if (!navigator.webdriver) showControlMenu(controls);
+  },
+};

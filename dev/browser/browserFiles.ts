@@ -1,0 +1,20 @@
+import { getDocumentAsync } from "expo-document-picker";
+
+import type { Files } from "@/services/files";
+
+export const browserFiles: Files = {
+  async pickFile(maxByteCount) {
+    const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
+    if (!file) return { status: "cancelled" };
+    if (file.size > maxByteCount) return { status: "tooLarge" };
+    return { status: "picked", name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
+  },
+  async shareFile({ name, mimeType, bytes }) {
+    const link = document.createElement("a");
+    link.href = URL.createObjectURL(new Blob([bytes.slice()], { type: mimeType }));
+    link.download = name;
+    link.click();
+    URL.revokeObjectURL(link.href);
+  },
+  deleteTemporaryFiles: () => undefined,
+};

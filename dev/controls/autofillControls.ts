@@ -1,0 +1,5 @@
+import type { DevApp, DevControl } from "../devEnvironment";
+
+export function listAutofillControls(_app: DevApp): DevControl[] {
+  return [];
+}

@@ -1,0 +1,44 @@
+import { isMatch } from "date-fns/isMatch";
+import { type ReactNode, useState } from "react";
+
+import type { DatePickerProps, QrScannerProps } from "@/services/nativeViews";
+import { Button } from "@/ui/Button";
+import { Card } from "@/ui/Card";
+import { Sheet } from "@/ui/Sheet";
+import { TextField } from "@/ui/TextField";
+
+const DATE_FORMAT = "yyyy-MM-dd";
+
+export function FakeDatePicker({ label, value, onSelect, onClose }: DatePickerProps): ReactNode {
+  const [text, setText] = useState(value);
+
+  function confirmDate(): void {
+    onSelect(text);
+    onClose();
+  }
+
+  return (
+    <Sheet title={label} onClose={onClose}>
+      <Card>
+        <TextField label="Date (YYYY-MM-DD)" value={text} onChangeText={setText} autoFocus />
+      </Card>
+      <Button
+        label="Set date"
+        isDisabled={text.length !== DATE_FORMAT.length || !isMatch(text, DATE_FORMAT)}
+        onPress={confirmDate}
+      />
+    </Sheet>
+  );
+}
+
+export function FakeQrScanner({ onScan }: QrScannerProps): ReactNode {
+  const [text, setText] = useState("");
+  return (
+    <>
+      <Card>
+        <TextField label="QR code content" value={text} onChangeText={setText} isVerbatim />
+      </Card>
+      <Button label="Simulate scan" variant="secondary" onPress={() => onScan(text)} />
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+import type { Ads } from "@/services/ads";
+
+export const ads: Ads = {};

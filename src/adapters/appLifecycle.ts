@@ -1,0 +1,15 @@
+import { AppState, type AppStateStatus } from "react-native";
+
+import type { AppLifecycle, AppVisibility } from "@/services/appLifecycle";
+
+function toVisibility(status: AppStateStatus): AppVisibility {
+  return status === "background" || status === "inactive" ? status : "active";
+}
+
+export const appLifecycle: AppLifecycle = {
+  getVisibility: () => toVisibility(AppState.currentState),
+  subscribe(listener) {
+    const subscription = AppState.addEventListener("change", (status) => listener(toVisibility(status)));
+    return () => subscription.remove();
+  },
+};

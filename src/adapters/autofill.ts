@@ -1,0 +1,3 @@
+import type { Autofill } from "@/services/autofill";
+
+export const autofill: Autofill = {};

@@ -1,0 +1,3 @@
+import type { BreachRanges } from "@/services/breachRanges";
+
+export const breachRanges: BreachRanges = {};

@@ -1,0 +1,47 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { getLocales } from "expo-localization";
+
+import type { Services } from "@/services";
+
+import { ads } from "./ads";
+import { createAnalytics } from "./analytics";
+import { appLifecycle } from "./appLifecycle";
+import { autofill } from "./autofill";
+import { billing } from "./billing";
+import { biometrics } from "./biometrics";
+import { breachRanges } from "./breachRanges";
+import { clipboard } from "./clipboard";
+import { DatePicker } from "./DatePicker";
+import { files } from "./files";
+import { keychain } from "./keychain";
+import { liveUpdates } from "./liveUpdates";
+import { notifications } from "./notifications";
+import { phoneCryptography } from "./phoneCryptography";
+import { QrScanner } from "./QrScanner";
+import { siteIcons } from "./siteIcons";
+import { openSqlConnection } from "./sqlite";
+
+export function createPhoneServices(apiUrl: string | null): Services {
+  return {
+    apiUrl,
+    openSqlConnection,
+    getDeviceLocales: getLocales,
+    keychain,
+    preferences: AsyncStorage,
+    ads,
+    analytics: createAnalytics(apiUrl),
+    appLifecycle,
+    autofill,
+    billing,
+    biometrics,
+    breachRanges,
+    clipboard,
+    cryptography: phoneCryptography,
+    files,
+    liveUpdates,
+    notifications,
+    siteIcons,
+    DatePicker,
+    QrScanner,
+  };
+}

@@ -1,0 +1,3 @@
+import type { LiveUpdates } from "@/services/liveUpdates";
+
+export const liveUpdates: LiveUpdates = {};

@@ -1,0 +1,3 @@
+import type { SiteIcons } from "@/services/siteIcons";
+
+export const siteIcons: SiteIcons = {};

@@ -1,0 +1,28 @@
+import type { Page } from "@playwright/test";
+
+/** Opens the browser preview. With the default `apiUrl` the server is unreachable, unless the test routes it. */
+export async function openPreview(page: Page, apiUrl?: string) {
+  if (!apiUrl) await page.context().route("http://localhost:5050/**", (route) => route.abort());
+  await page.goto(apiUrl ? `/?apiUrl=${encodeURIComponent(apiUrl)}` : "/");
+  await page.waitForFunction(() => globalThis.keydue);
+}
+
+/** Runs an item of the development menu, such as "Vault: add sample items". */
+export function runDevControl(page: Page, name: string) {
+  return page.evaluate(
+    (controlName) => globalThis.keydue.controls.find((control) => control.name === controlName).run(),
+    name,
+  );
+}
+
+export function clickButton(page: Page, name: string | RegExp) {
+  return page.getByRole("button", { name, exact: true }).click();
+}
+
+export function openTab(page: Page, name: string) {
+  return page.getByRole("tab", { name }).click();
+}
+
+export function fillInput(page: Page, label: string, text: string) {
+  return page.getByRole("textbox", { name: label, exact: true }).fill(text);
+}
