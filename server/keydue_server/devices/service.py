@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.exc import IntegrityError
 
 from keydue_server.auth import AuthenticatedDevice
@@ -10,7 +10,7 @@ from keydue_server.clock import get_time_ms
 from keydue_server.database import db
 from keydue_server.errors import ApiError, ErrorCode
 from keydue_server.live_updates import disconnect_sockets, notify_other_devices
-from keydue_server.models import Device, RecoverySlot, Vault
+from keydue_server.models import Device, Pairing, RecoverySlot, Vault
 from keydue_server.tokens import hash_token
 from keydue_server.vaults.service import lock_caller_vault
 
@@ -104,5 +104,9 @@ def delete_device(device: Device) -> str | None:
     """Delete `device` without committing. Return the socket id to disconnect after the commit."""
     # The row lock keeps a concurrent connection from replacing the socket id.
     db.session.refresh(device, with_for_update=True)
+    # An unconfirmed pairing would let the device claim again.
+    db.session.execute(
+        delete(Pairing).where(Pairing.vault_id == device.vault_id, Pairing.device_id == device.id)
+    )
     db.session.delete(device)
     return device.socket_id

@@ -6,6 +6,7 @@ from keydue_server import quotas
 from keydue_server.auth import AuthenticatedDevice
 from keydue_server.database import db
 from keydue_server.devices.service import (
+    DeviceConflictError,
     delete_device,
     find_registered_device,
     insert_device,
@@ -45,11 +46,13 @@ def store_slot(
 def claim_slot(recovery_token: bytes, device_id: str, sync_token: bytes) -> RecoverySlot:
     slot = _lock_slot(recovery_token)
     registered_device = find_registered_device(device_id, sync_token)
-    if registered_device is not None and registered_device.vault_id == slot.vault_id:
+    if registered_device is not None:
+        if registered_device.vault_id != slot.vault_id:
+            raise DeviceConflictError
         return slot
 
-    previous_devices = list_devices(slot.vault_id)
     insert_device(slot.vault_id, device_id, sync_token)
+    previous_devices = [device for device in list_devices(slot.vault_id) if device.id != device_id]
     evicted_socket_id = None
     # An owner who has lost every phone cannot revoke one to get under the limit.
     if len(previous_devices) >= quotas.MAX_DEVICES_PER_VAULT:
