@@ -34,7 +34,7 @@ export function createStores(services: Services): Stores {
     ...coreStores,
     audit: createAuditStore(services, coreStores),
     autofill: createAutofillStore(services, coreStores),
-    backup: createBackupStore(services, coreStores, sync),
+    backup: createBackupStore(services, coreStores),
     rates: createRatesStore(services, coreStores),
     recovery: createRecoveryStore(services, coreStores, sync),
     reminders: createReminderStore(services, coreStores),

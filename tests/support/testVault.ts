@@ -51,9 +51,15 @@ export async function createTestVault({
 }
 
 /** Makes SQLite answer SQLITE_FULL to every write that needs another page. */
-export function simulateFullDisk({ sqlite }) {
-  sqlite.exec("VACUUM");
-  sqlite.pragma(`max_page_count = ${sqlite.pragma("page_count", { simple: true })}`);
+export async function simulateFullDisk({ services: { sqlite }, stores }) {
+  // VACUUM releases the free pages. It cannot run inside a transaction, so it runs right after a commit.
+  await stores.database.runTransaction(
+    async () => undefined,
+    () => {
+      sqlite.exec("VACUUM");
+      sqlite.pragma(`max_page_count = ${sqlite.pragma("page_count", { simple: true })}`);
+    },
+  );
 }
 
 /** Moves the wall clock without touching timers. Jest restores it after the test. */
