@@ -1,0 +1,21 @@
+import { useCallback, useSyncExternalStore } from "react";
+import { useStore } from "zustand";
+
+import { useStores } from "./appContext";
+
+const POLL_INTERVAL_MS = 250;
+
+/** The seconds until the next PIN attempt is allowed, or 0. */
+export function useLockoutSeconds(): number {
+  const lockoutUntil = useStore(useStores().session, (state) => state.lockoutUntil);
+  const subscribeToClock = useCallback(
+    (onTick: () => void) => {
+      const timer = lockoutUntil === null ? undefined : setInterval(onTick, POLL_INTERVAL_MS);
+      return () => clearInterval(timer);
+    },
+    [lockoutUntil],
+  );
+  return useSyncExternalStore(subscribeToClock, () =>
+    Math.max(0, Math.ceil(((lockoutUntil ?? 0) - Date.now()) / 1000)),
+  );
+}
