@@ -30,7 +30,11 @@ export function CategorySheet({ itemKind, value, onChange, onClose }: CategorySh
 
   const options: Option<string | null>[] = [
     { value: null, label: t("categories.none"), leading: <ColorDot color={colors.border} /> },
-    ...categories.map(({ id, name, color }) => ({ value: id, label: name, leading: <ColorDot color={color} /> })),
+    ...categories.map(({ id, name, color }) => ({
+      value: id,
+      label: name,
+      leading: <ColorDot color={color} />,
+    })),
   ];
   return (
     <OptionSheet
@@ -40,7 +44,12 @@ export function CategorySheet({ itemKind, value, onChange, onClose }: CategorySh
       onChange={onChange}
       onClose={onClose}
     >
-      <Button variant="secondary" icon={PlusIcon} label={t("categories.new")} onPress={() => setIsAdding(true)} />
+      <Button
+        variant="secondary"
+        icon={PlusIcon}
+        label={t("categories.new")}
+        onPress={() => setIsAdding(true)}
+      />
     </OptionSheet>
   );
 }

@@ -24,7 +24,12 @@ function PinDots({ digitCount }: { digitCount: number }): ReactNode {
   const { colors } = useTheme();
   const filledStyle = { backgroundColor: colors.text, borderColor: colors.text };
   return (
-    <View accessible role="img" aria-label={t("lock.pad.digitCount", { count: digitCount })} style={styles.dots}>
+    <View
+      accessible
+      role="img"
+      aria-label={t("lock.pad.digitCount", { count: digitCount })}
+      style={styles.dots}
+    >
       {Array.from({ length: Math.max(MIN_PIN_LENGTH, digitCount) }, (_, index) => (
         <View
           key={index}
