@@ -16,6 +16,7 @@ const TRANSFORMED_PACKAGES = [
   "@exodus",
   "@formatjs",
   "otpauth",
+  "pbf",
   "react-error-boundary",
   "lucide-react-native",
   "msw",

@@ -1,0 +1,57 @@
+import { advanceClock, createTestVault } from "@tests/support/testVault";
+
+async function createVaultWithAutoLock(autoLockSec) {
+  const { services, stores } = await createTestVault();
+  await stores.session.setAutoLockSec(autoLockSec);
+  return {
+    ...stores.autoLock,
+    setVisibility: services.appLifecycle.setVisibility,
+    getStatus: () => stores.session.getState().status,
+    simulateBackground: async (durationMs) => {
+      services.appLifecycle.setVisibility("background");
+      advanceClock(durationMs);
+      services.appLifecycle.setVisibility("active");
+    },
+  };
+}
+
+test.each([
+  [60, 50_000, "unlocked"],
+  [60, 60_000, "locked"],
+  [900, 890_000, "unlocked"],
+  [900, -5000, "locked"],
+])(
+  "with auto-lock at %i s, a background period of %i ms leaves the vault %s",
+  async (autoLockSec, durationMs, expectedStatus) => {
+    const app = await createVaultWithAutoLock(autoLockSec);
+
+    await app.simulateBackground(durationMs);
+
+    expect(app.getStatus()).toBe(expectedStatus);
+  },
+);
+
+test.each([
+  ["background", "locked"],
+  ["inactive", "unlocked"],
+])('with immediate auto-lock, "%s" leaves the vault %s', async (visibility, expectedStatus) => {
+  const app = await createVaultWithAutoLock(0);
+
+  app.setVisibility(visibility);
+
+  expect(app.getStatus()).toBe(expectedStatus);
+});
+
+test.each([
+  [30_000, "unlocked"],
+  [120_000, "locked"],
+])(
+  "with immediate auto-lock, a system dialog of %i ms leaves the vault %s",
+  async (durationMs, expectedStatus) => {
+    const app = await createVaultWithAutoLock(0);
+
+    await app.runWithSystemDialog(() => app.simulateBackground(durationMs));
+
+    expect(app.getStatus()).toBe(expectedStatus);
+  },
+);
