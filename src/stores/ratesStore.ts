@@ -1,9 +1,84 @@
+import { createStore } from "zustand/vanilla";
+
+import { isRateCache, isRateCacheStale, type RateCache } from "@/domain/subscriptions/exchangeRates";
 import type { Services } from "@/services";
+import { createApiClient } from "@/sync/apiClient";
 
 import type { CoreStores } from "./coreStores";
+import { ignoreError, type ReadonlyStore } from "./store";
 
-export interface RatesStore {}
+const RATES_KEY = "rates";
 
-export function createRatesStore(_services: Services, _stores: CoreStores): RatesStore {
-  return {};
+interface RatesState {
+  cache: RateCache | null;
+  isRefreshing: boolean;
+}
+
+export interface RatesStore extends ReadonlyStore<RatesState> {
+  /** Downloads rates if a subscription needs them and the cache is stale. A failure keeps the cache. */
+  refreshRates: () => Promise<void>;
+}
+
+export function createRatesStore(
+  { apiUrl, appLifecycle, preferences }: Services,
+  { session, settings, vault }: CoreStores,
+): RatesStore {
+  const store = createStore<RatesState>(() => ({ cache: null, isRefreshing: false }));
+  const cacheLoad = loadCache().catch(ignoreError);
+  let lockController = new AbortController();
+  let pendingDownload: Promise<void> | null = null;
+
+  async function loadCache(): Promise<void> {
+    const cache: unknown = JSON.parse((await preferences.getItem(RATES_KEY)) ?? "null");
+    if (isRateCache(cache)) store.setState({ cache });
+  }
+
+  function needsRates(): boolean {
+    const { cache } = store.getState();
+    if (cache && !isRateCacheStale(cache, Date.now())) return false;
+    const { homeCurrency } = settings.getState();
+    return vault.getState().subscriptions.some(({ currency }) => currency !== homeCurrency);
+  }
+
+  async function downloadRates(baseUrl: string): Promise<void> {
+    store.setState({ isRefreshing: true });
+    try {
+      const { data } = await createApiClient(baseUrl, { signal: lockController.signal }).GET("/rates");
+      const cache = { ...data, cachedAt: Date.now() };
+      if (!isRateCache(cache)) return;
+      store.setState({ cache });
+      await preferences.setItem(RATES_KEY, JSON.stringify(cache));
+    } finally {
+      pendingDownload = null;
+      store.setState({ isRefreshing: false });
+    }
+  }
+
+  async function refreshRates(): Promise<void> {
+    await cacheLoad;
+    if (apiUrl === null || !needsRates()) return;
+    pendingDownload ??= downloadRates(apiUrl).catch(ignoreError);
+    await pendingDownload;
+  }
+
+  vault.subscribe((state, previous) => {
+    if (state.subscriptions !== previous.subscriptions) void refreshRates();
+  });
+  settings.subscribe((state, previous) => {
+    if (state.homeCurrency !== previous.homeCurrency) void refreshRates();
+  });
+  appLifecycle.subscribe((visibility) => {
+    if (visibility === "active") void refreshRates();
+  });
+  session.addUnlockedEffect(() => {
+    lockController = new AbortController();
+    return () => lockController.abort();
+  });
+  session.subscribe(({ status }) => {
+    if (status !== "onboarding") return;
+    store.setState({ cache: null });
+    preferences.removeItem(RATES_KEY).catch(ignoreError);
+  });
+
+  return { ...store, refreshRates };
 }

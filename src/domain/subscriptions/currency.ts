@@ -21,3 +21,7 @@ export const CURRENCY_CODES = [
   "HKD",
 ] as const;
 export type CurrencyCode = (typeof CURRENCY_CODES)[number];
+
+export function getFractionDigitCount(currency: CurrencyCode): number {
+  return currency === "JPY" || currency === "KRW" ? 0 : 2;
+}

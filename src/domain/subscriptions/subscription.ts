@@ -5,6 +5,7 @@ export const BILLING_CYCLES = ["weekly", "monthly", "quarterly", "yearly"] as co
 export type BillingCycle = (typeof BILLING_CYCLES)[number];
 
 export const DEFAULT_REMIND_DAYS_BEFORE = 3;
+export const MAX_REMIND_DAYS_BEFORE = 30;
 
 export interface PriceChange {
   /** Charges on or after this date cost `amount`. */
@@ -21,6 +22,7 @@ export interface Subscription extends ItemBase {
   currency: CurrencyCode;
   cycle: BillingCycle;
   startDate: string;
+  /** As last entered, so it can be in the past. `findNextRenewal` gives the current one. */
   nextRenewal: string;
   remindDaysBefore: number;
   categoryId: string | null;
@@ -29,8 +31,13 @@ export interface Subscription extends ItemBase {
   paymentCardId: string | null;
   active: boolean;
   notes: string;
+  /** The day of the first charge after a free trial. */
   trialEndDate?: string | null;
+  /** Nothing is charged on or after this date. */
   endDate?: string | null;
+  /** The day on which the user cancelled. It is set only while `active` is false. */
+  cancellationDate?: string | null;
+  /** Oldest first. */
   priceChanges?: PriceChange[];
 }
 
@@ -55,6 +62,7 @@ export function createSubscription(
     notes: "",
     trialEndDate: null,
     endDate: null,
+    cancellationDate: null,
     priceChanges: [],
     ...values,
   };
