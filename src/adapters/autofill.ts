@@ -1,3 +1,22 @@
+import { Platform } from "react-native";
+
 import type { Autofill } from "@/services/autofill";
 
-export const autofill: Autofill = {};
+import { KeydueAutofill } from "../../modules/keydue-autofill";
+
+const isIos = Platform.OS === "ios";
+
+export const autofill: Autofill = {
+  getStatus: async () => ({
+    isSupported: isIos || (await KeydueAutofill.isSupported()),
+    isEnabled: await KeydueAutofill.isEnabled(),
+    isEnabledInChrome: isIos ? null : await KeydueAutofill.isEnabledInChrome(),
+  }),
+  openSystemSettings: () => KeydueAutofill.openSystemSettings(),
+  extension: isIos ? KeydueAutofill : null,
+  openChromeSettings: () => KeydueAutofill.openChromeSettings(),
+  getRequest: (requestId) => KeydueAutofill.getRequest(requestId),
+  completeFill: (requestId, { username, password }) =>
+    KeydueAutofill.completeFill(requestId, username, password),
+  closePicker: (requestId) => KeydueAutofill.closePicker(requestId),
+};
