@@ -13,6 +13,8 @@ export interface AutoLock {
   runWithSystemDialog: <Result>(showDialog: () => Promise<Result>) => Promise<Result>;
   /** For a root that can render before the "active" event arrives. */
   lockIfExpired: () => void;
+  /** True from "Lock now" until the app next goes to the background. */
+  isLockedByUser: () => boolean;
 }
 
 interface BackgroundPeriod {
@@ -25,6 +27,7 @@ interface BackgroundPeriod {
 export function createAutoLock(session: SessionStore, appLifecycle: AppLifecycle): AutoLock {
   let openDialogCount = 0;
   let backgroundPeriod: BackgroundPeriod | null = null;
+  let isLockedByUser = false;
 
   function lockIfExpired(): void {
     if (!backgroundPeriod) return;
@@ -46,8 +49,16 @@ export function createAutoLock(session: SessionStore, appLifecycle: AppLifecycle
     return { startedAt: Date.now(), monotonicStartedAt: performance.now(), timeoutMs, timer };
   }
 
+  session.subscribe((state, previousState) => {
+    if (state.status !== previousState.status)
+      isLockedByUser = previousState.status === "unlocked" && !backgroundPeriod;
+  });
+
   appLifecycle.subscribe((visibility) => {
-    if (visibility === "background") backgroundPeriod ??= startBackgroundPeriod();
+    if (visibility === "background") {
+      isLockedByUser = false;
+      backgroundPeriod ??= startBackgroundPeriod();
+    }
     lockIfExpired();
     if (visibility === "active") {
       clearTimeout(backgroundPeriod?.timer);
@@ -65,5 +76,6 @@ export function createAutoLock(session: SessionStore, appLifecycle: AppLifecycle
       }
     },
     lockIfExpired,
+    isLockedByUser: () => isLockedByUser,
   };
 }

@@ -7,6 +7,7 @@ import { type CoreStores, createCoreStores } from "./coreStores";
 import { createRatesStore, type RatesStore } from "./ratesStore";
 import { createRecoveryStore, type RecoveryStore } from "./recoveryStore";
 import { createReminderStore, type ReminderStore } from "./reminderStore";
+import { startSearchIndexing } from "./searchIndexing";
 import { createSiteIconStore, type SiteIconStore } from "./siteIconStore";
 import { ignoreError } from "./store";
 import { createSuggestionStore, type SuggestionStore } from "./suggestionStore";
@@ -29,6 +30,7 @@ export interface Stores extends CoreStores {
 /** Stores live outside React, because the app and Android's autofill picker are two roots that share them. */
 export function createStores(services: Services): Stores {
   const coreStores = createCoreStores(services);
+  startSearchIndexing(coreStores);
   const sync = createSyncStore(services, coreStores);
   return {
     ...coreStores,
