@@ -1,6 +1,14 @@
 import { getDocumentAsync } from "expo-document-picker";
 
-import type { Files } from "@/services/files";
+import type { Files, OutgoingFile } from "@/services/files";
+
+function downloadFile({ name, mimeType, bytes }: OutgoingFile): void {
+  const link = document.createElement("a");
+  link.href = URL.createObjectURL(new Blob([bytes.slice()], { type: mimeType }));
+  link.download = name;
+  link.click();
+  URL.revokeObjectURL(link.href);
+}
 
 export const browserFiles: Files = {
   async pickFile(maxByteCount) {
@@ -9,12 +17,10 @@ export const browserFiles: Files = {
     if (file.size > maxByteCount) return { status: "tooLarge" };
     return { status: "picked", name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
   },
-  async shareFile({ name, mimeType, bytes }) {
-    const link = document.createElement("a");
-    link.href = URL.createObjectURL(new Blob([bytes.slice()], { type: mimeType }));
-    link.download = name;
-    link.click();
-    URL.revokeObjectURL(link.href);
+  shareFile: async (file) => downloadFile(file),
+  async savePlaintextFile(file) {
+    downloadFile(file);
+    return "saved";
   },
   deleteTemporaryFiles: () => undefined,
 };
