@@ -59,7 +59,9 @@ function parseOtpauthUri(type: string, queryText: string): TotpInputResult {
 
   // Names and values are case-insensitive, and a URI copied from HTML can have escaped separators.
   const query = new URLSearchParams(queryText.toLowerCase().replaceAll("&amp;", "&"));
-  const encoder = query.get("encoder") || (type === "steam" ? "steam" : "decimal");
+  // Steam's own URIs name only the issuer, and Steam accepts no decimal code.
+  const isSteamIssuer = query.get("issuer") === "steam" && Number(query.get("digits")) < MIN_DIGIT_COUNT;
+  const encoder = query.get("encoder") || (type === "steam" || isSteamIssuer ? "steam" : "decimal");
   const defaults = encoder === "steam" ? STEAM_PARAMETERS : DEFAULT_TOTP_PARAMETERS;
   const algorithm = query.get("algorithm")?.toUpperCase().replace("-", "") || defaults.totpAlgorithm;
   return validateTotpParameters({

@@ -1,0 +1,134 @@
+import RefreshCwIcon from "lucide-react-native/icons/refresh-cw";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import {
+  DEFAULT_PASSPHRASE_OPTIONS,
+  generatePassphrase,
+  type PassphraseOptions,
+} from "@/domain/generator/passphrase";
+import {
+  DEFAULT_PASSWORD_OPTIONS,
+  generatePassword,
+  type PasswordOptions,
+} from "@/domain/generator/password";
+import type { GetRandomBytes } from "@/domain/generator/randomChoice";
+import { useServices } from "@/hooks/appContext";
+import { useCopySecret } from "@/hooks/useCopySecret";
+import { Button } from "@/ui/Button";
+import { PaddedCard } from "@/ui/Card";
+import { IconButton } from "@/ui/IconButton";
+import { SecretText } from "@/ui/SecretText";
+import { SegmentedControl } from "@/ui/SegmentedControl";
+import { Sheet } from "@/ui/Sheet";
+import { SPACING } from "@/ui/tokens";
+
+import { PassphraseOptionRows, PasswordOptionRows } from "./GeneratorOptions";
+import { PasswordStrengthMeter } from "./PasswordStrengthMeter";
+
+const MODES = ["password", "passphrase"] as const;
+
+interface GeneratorSettings {
+  mode: (typeof MODES)[number];
+  passwordOptions: PasswordOptions;
+  passphraseOptions: PassphraseOptions;
+}
+
+const DEFAULT_SETTINGS: GeneratorSettings = {
+  mode: "password",
+  passwordOptions: DEFAULT_PASSWORD_OPTIONS,
+  passphraseOptions: DEFAULT_PASSPHRASE_OPTIONS,
+};
+
+function generateSecret(settings: GeneratorSettings, getRandomBytes: GetRandomBytes): string {
+  return settings.mode === "password"
+    ? generatePassword(settings.passwordOptions, getRandomBytes)
+    : generatePassphrase(settings.passphraseOptions, getRandomBytes);
+}
+
+interface GeneratorSheetProps {
+  /** Called before `onClose`. Without it the sheet only offers Copy. */
+  onUse?: (password: string) => void;
+  onClose: () => void;
+}
+
+export function GeneratorSheet({ onUse, onClose }: GeneratorSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { getRandomBytes } = useServices().cryptography;
+  const copySecret = useCopySecret();
+  const [settings, setSettings] = useState(DEFAULT_SETTINGS);
+  const [secret, setSecret] = useState(() => generateSecret(DEFAULT_SETTINGS, getRandomBytes));
+
+  function regenerateSecret(changes?: Partial<GeneratorSettings>): void {
+    const nextSettings = { ...settings, ...changes };
+    setSettings(nextSettings);
+    setSecret(generateSecret(nextSettings, getRandomBytes));
+  }
+
+  function submitSecret(): void {
+    onUse?.(secret);
+    onClose();
+  }
+
+  const footer = (
+    <View style={styles.buttons}>
+      <View style={styles.button}>
+        <Button
+          variant={onUse ? "secondary" : "primary"}
+          label={t("common.copy")}
+          onPress={() => copySecret(t(`security.generator.modes.${settings.mode}`), secret)}
+        />
+      </View>
+      {onUse && (
+        <View style={styles.button}>
+          <Button label={t("security.generator.use")} onPress={submitSecret} />
+        </View>
+      )}
+    </View>
+  );
+
+  return (
+    <Sheet title={t("security.generator.title")} onClose={onClose} footer={footer}>
+      <PaddedCard style={styles.preview}>
+        <View style={styles.secretRow}>
+          <View style={styles.secret}>
+            <SecretText value={secret} />
+          </View>
+          <IconButton
+            variant="plain"
+            icon={RefreshCwIcon}
+            label={t("security.generator.regenerate")}
+            onPress={regenerateSecret}
+          />
+        </View>
+        <PasswordStrengthMeter password={secret} />
+      </PaddedCard>
+      <SegmentedControl
+        label={t("security.generator.mode")}
+        options={MODES.map((mode) => ({ label: t(`security.generator.modes.${mode}`), value: mode }))}
+        value={settings.mode}
+        onChange={(mode) => regenerateSecret({ mode })}
+      />
+      {settings.mode === "password" ? (
+        <PasswordOptionRows
+          options={settings.passwordOptions}
+          onChange={(passwordOptions) => regenerateSecret({ passwordOptions })}
+        />
+      ) : (
+        <PassphraseOptionRows
+          options={settings.passphraseOptions}
+          onChange={(passphraseOptions) => regenerateSecret({ passphraseOptions })}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { gap: SPACING.sm, paddingTop: SPACING.sm },
+  secretRow: { flexDirection: "row", alignItems: "center", gap: SPACING.sm, marginRight: -SPACING.md },
+  secret: { flex: 1 },
+  buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+  button: { flexGrow: 1, minWidth: "40%" },
+});

@@ -1,0 +1,63 @@
+import type { Entry } from "../entries/entry";
+import type { BreachResult } from "./breachRange";
+import { MAX_WEAK_SCORE, type StrengthScore } from "./passwordStrength";
+
+/** The most serious first. */
+export const FINDINGS = ["breached", "reused", "weak", "old"] as const;
+export type Finding = (typeof FINDINGS)[number];
+
+const MAX_PASSWORD_AGE_MS = 365 * 24 * 60 * 60 * 1000;
+
+/** What is known about one password. `score` and `breachResult` are undefined until they are determined. */
+export interface PasswordFacts {
+  /** How many entries outside the trash have the password. */
+  useCount: number;
+  score: StrengthScore | undefined;
+  breachResult: BreachResult | undefined;
+}
+
+/** Covers the entries outside the trash that have a password. Every count is a count of entries. */
+export interface AuditReport {
+  entriesByFinding: Record<Finding, Entry[]>;
+  auditedCount: number;
+  /** Entries with at least one finding. */
+  flaggedCount: number;
+  /** Entries without a breach result. */
+  uncheckedCount: number;
+  /** The time of the oldest breach result, or null when there is none. */
+  oldestCheckedAt: number | null;
+}
+
+/** Returns the findings in the order of FINDINGS. */
+export function listFindings(entry: Entry, facts: PasswordFacts, now: number): Finding[] {
+  const findings: Finding[] = [];
+  if (!entry.password) return findings;
+  if (facts.breachResult && facts.breachResult.breachCount > 0) findings.push("breached");
+  if (facts.useCount > 1) findings.push("reused");
+  if (facts.score !== undefined && facts.score <= MAX_WEAK_SCORE) findings.push("weak");
+  if (now - entry.passwordChangedAt > MAX_PASSWORD_AGE_MS) findings.push("old");
+  return findings;
+}
+
+export function createEmptyReport(): AuditReport {
+  return {
+    entriesByFinding: { breached: [], reused: [], weak: [], old: [] },
+    auditedCount: 0,
+    flaggedCount: 0,
+    uncheckedCount: 0,
+    oldestCheckedAt: null,
+  };
+}
+
+/** Mutates `report`, so that a large vault can be added over several time slices. */
+export function addEntryToReport(report: AuditReport, entry: Entry, facts: PasswordFacts, now: number): void {
+  const findings = listFindings(entry, facts, now);
+  for (const finding of findings) report.entriesByFinding[finding].push(entry);
+  report.auditedCount += 1;
+  if (findings.length > 0) report.flaggedCount += 1;
+  if (facts.breachResult) {
+    report.oldestCheckedAt = Math.min(report.oldestCheckedAt ?? Infinity, facts.breachResult.checkedAt);
+  } else {
+    report.uncheckedCount += 1;
+  }
+}
