@@ -1,11 +1,27 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
-import { ScreenLayout } from "@/ui/ScreenLayout";
+import { BackupReminder } from "@/features/backup/BackupReminder";
+import { EntryDetailScreen } from "@/features/entries/EntryDetailScreen";
+import { EntryEditorScreen } from "@/features/entries/EntryEditorScreen";
+import { TemplatePickerScreen } from "@/features/entries/TemplatePickerScreen";
+import { VaultScreen } from "@/features/entries/VaultScreen";
+import { LinkedSubscriptions } from "@/features/subscriptions/LinkedSubscriptions";
+
+import { SHEET_SCREEN_OPTIONS, Stack } from "./stack";
+
+/** Each prompt renders its children when it has nothing to show, so the outermost that applies wins. */
+const vaultPrompt = <BackupReminder />;
 
 export function VaultTab(): ReactNode {
-  const { t } = useTranslation();
-  return <ScreenLayout title={t("common.tabs.vault")}>{null}</ScreenLayout>;
+  return <VaultScreen prompt={vaultPrompt} />;
 }
 
-export const entryScreens = <></>;
+export const entryScreens = (
+  <>
+    <Stack.Screen name="TemplatePicker" component={TemplatePickerScreen} />
+    <Stack.Screen name="EntryDetail">
+      {(props) => <EntryDetailScreen {...props} LinkedSubscriptions={LinkedSubscriptions} />}
+    </Stack.Screen>
+    <Stack.Screen name="EntryEditor" component={EntryEditorScreen} options={SHEET_SCREEN_OPTIONS} />
+  </>
+);

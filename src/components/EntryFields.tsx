@@ -4,6 +4,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
 
+import { parseAppUrl } from "@/domain/autofill/appUrl";
 import { formatCardNumber, parseCardDigits } from "@/domain/entries/card";
 import type { Entry } from "@/domain/entries/entry";
 import {
@@ -55,6 +56,9 @@ function UrlRow({ url }: { url: string }): ReactNode {
   const { t } = useTranslation();
   const { showToast } = useToast();
   const copySecret = useCopySecret();
+  const app = parseAppUrl(url);
+  if (app) return <FieldRow label={t("entries.fields.app")} value={app.packageName} />;
+
   const site = parseSiteUrl(url);
   const label = t("entries.fields.urls");
   const openButton = site && (

@@ -1,7 +1,7 @@
 import type { EntryType } from "@/domain/entries/entry";
 
 export type EntryRoutes = {
-  TemplatePicker: undefined;
+  TemplatePicker: { categoryId: string } | undefined;
   EntryDetail: { entryId: string };
-  EntryEditor: { type: EntryType } | { entryId: string; shouldOpenGenerator?: boolean };
+  EntryEditor: { type: EntryType; categoryId?: string } | { entryId: string; shouldOpenGenerator?: boolean };
 };

@@ -23,3 +23,8 @@ export function parseCardExpiry(text: string): string | null {
   const [, month, year] = EXPIRY_PATTERN.exec(text.normalize("NFKC").trim()) ?? [];
   return month && year ? `${month.padStart(2, "0")}/20${year}` : null;
 }
+
+/** Inserts the slash after the month, since a number pad has no key for it. */
+export function formatExpiryInput(text: string): string {
+  return text.replace(/^(\d{2})(\d+)$/, "$1/$2");
+}
