@@ -61,7 +61,7 @@ export function formatAmountInput(amount: string, locale: string): string {
   return amount.replace(".", getDecimalSeparator(locale));
 }
 
-/** The only place where money is rounded. */
+/** Money is rounded only for display, half up. */
 export function formatMoney(amount: Big | string, currency: CurrencyCode, locale: string): string {
   const digitCount = getFractionDigitCount(currency);
   return getNumberFormat(locale, {
@@ -75,4 +75,9 @@ export function formatMoney(amount: Big | string, currency: CurrencyCode, locale
 /** `share` is between 0 and 1. */
 export function formatPercent(share: number, locale: string): string {
   return getNumberFormat(locale, { style: "percent", maximumFractionDigits: 0 }).format(share);
+}
+
+/** Without currency or decimals, for a chart's labels. */
+export function formatWholeAmount(amount: Big, locale: string): string {
+  return getNumberFormat(locale).format(amount.round().toNumber());
 }

@@ -50,3 +50,7 @@ export function compareDates(firstDate: string, secondDate: string): number {
 export function getLaterDate(firstDate: string, secondDate: string): string {
   return firstDate > secondDate ? firstDate : secondDate;
 }
+
+export function getEarlierDate(firstDate: string, secondDate: string): string {
+  return firstDate < secondDate ? firstDate : secondDate;
+}

@@ -38,3 +38,8 @@ export function listPricePeriods({ amount, priceChanges = [] }: Subscription, to
     })
     .reverse();
 }
+
+/** A null, which stands for an amount without an exchange rate, adds nothing. */
+export function sumAmounts(amounts: (Big | null)[]): Big {
+  return amounts.reduce<Big>((sum, amount) => (amount ? sum.plus(amount) : sum), new Big(0));
+}

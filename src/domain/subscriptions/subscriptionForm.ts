@@ -1,0 +1,126 @@
+import { dequal } from "dequal/lite";
+
+import type { Entry } from "../entries/entry";
+import { formatAmountInput, parseAmount } from "./amount";
+import { addCalendarDays, compareDates, getLaterDate } from "./calendarDate";
+import type { CurrencyCode } from "./currency";
+import { addCycles, findNextRenewal, isInTrial } from "./renewals";
+import { DEFAULT_REMIND_DAYS_BEFORE, type PriceChange, type Subscription } from "./subscription";
+import { findServiceName } from "./suggestions";
+
+type EditableFields = Required<
+  Omit<Subscription, "id" | "kind" | "createdAt" | "updatedAt" | "deletedAt" | "cancellationDate">
+>;
+
+/** Amounts are text as the user typed it. While `isInTrial`, `nextRenewal` is the day on which the trial ends. */
+export type SubscriptionFormValues = Omit<EditableFields, "trialEndDate"> & { isInTrial: boolean };
+
+export function getNewFormValues(
+  currency: CurrencyCode,
+  today: string,
+  login?: Entry,
+): SubscriptionFormValues {
+  return {
+    name: login ? (findServiceName(login) ?? login.title) : "",
+    amount: "",
+    currency,
+    cycle: "monthly",
+    startDate: today,
+    nextRenewal: addCycles(today, "monthly", 1),
+    isInTrial: false,
+    endDate: null,
+    priceChanges: [],
+    remindDaysBefore: DEFAULT_REMIND_DAYS_BEFORE,
+    categoryId: null,
+    linkedEntryId: login?.id ?? null,
+    paymentCardId: null,
+    active: true,
+    notes: "",
+  };
+}
+
+export function getFormValues(
+  subscription: Subscription,
+  today: string,
+  locale: string,
+): SubscriptionFormValues {
+  return {
+    name: subscription.name,
+    amount: formatAmountInput(subscription.amount, locale),
+    currency: subscription.currency,
+    cycle: subscription.cycle,
+    startDate: subscription.startDate,
+    nextRenewal:
+      findNextRenewal({ ...subscription, active: true, endDate: null }, today) ?? subscription.nextRenewal,
+    isInTrial: isInTrial(subscription, today),
+    endDate: subscription.endDate ?? null,
+    priceChanges: (subscription.priceChanges ?? []).map((change) => ({
+      ...change,
+      amount: formatAmountInput(change.amount, locale),
+    })),
+    remindDaysBefore: subscription.remindDaysBefore,
+    categoryId: subscription.categoryId,
+    linkedEntryId: subscription.linkedEntryId,
+    paymentCardId: subscription.paymentCardId,
+    active: subscription.active,
+    notes: subscription.notes,
+  };
+}
+
+/** The renewal that follows from the start date and cycle. A subscription that starts today is already paid. */
+export function suggestNextRenewal(
+  { startDate, cycle }: Pick<Subscription, "startDate" | "cycle">,
+  today: string,
+): string {
+  const fromDate = startDate === today ? addCalendarDays(today, 1) : today;
+  return findNextRenewal({ active: true, cycle, startDate, nextRenewal: startDate }, fromDate) ?? startDate;
+}
+
+/** Starts at the next renewal, or one cycle after the latest change. */
+export function createPriceChange({ nextRenewal, cycle, priceChanges }: SubscriptionFormValues): PriceChange {
+  const effectiveDate = priceChanges
+    .map((change) => addCycles(change.effectiveDate, cycle, 1))
+    .reduce(getLaterDate, nextRenewal);
+  return { effectiveDate, amount: "" };
+}
+
+function parseValidAmount(text: string, locale: string): string {
+  const amount = parseAmount(text, locale);
+  if (amount === null)
+    throw new Error(`amount is not a number in locale "${locale}"; validate the form first`);
+  return amount;
+}
+
+/** `values` must have passed the form's schema. */
+export function parseFormValues(values: SubscriptionFormValues, locale: string): EditableFields {
+  const { isInTrial: hasTrial, ...fields } = values;
+  return {
+    ...fields,
+    amount: parseValidAmount(fields.amount, locale),
+    trialEndDate: hasTrial ? fields.nextRenewal : null,
+    priceChanges: fields.priceChanges
+      .map((change) => ({ ...change, amount: parseValidAmount(change.amount, locale) }))
+      .sort((first, second) => compareDates(first.effectiveDate, second.effectiveDate)),
+  };
+}
+
+/**
+ * Only the fields that the user edited. An untouched schedule therefore keeps its anchor, and a change
+ * that sync brought in while the form was open survives.
+ */
+export function getFormChanges(
+  initialValues: SubscriptionFormValues,
+  values: SubscriptionFormValues,
+  locale: string,
+): Partial<Subscription> {
+  const { trialEndDate, ...fields } = parseFormValues(values, locale);
+  const isEdited = (name: keyof SubscriptionFormValues): boolean =>
+    !dequal(initialValues[name], values[name]);
+  const editedNames = (Object.keys(fields) as (keyof typeof fields)[]).filter(isEdited);
+  const changes: Partial<Subscription> = Object.fromEntries(editedNames.map((name) => [name, fields[name]]));
+  if (isEdited("cycle") || isEdited("startDate") || isEdited("isInTrial"))
+    changes.nextRenewal = fields.nextRenewal;
+  if (values.isInTrial || initialValues.isInTrial) changes.trialEndDate = trialEndDate;
+  if (isEdited("active")) changes.cancellationDate = null;
+  return changes;
+}

@@ -1,0 +1,80 @@
+import Big from "big.js";
+import {
+  array,
+  boolean,
+  number,
+  object,
+  type ObjectSchema,
+  string,
+  type StringSchema,
+  type TestContext,
+} from "yup";
+
+import { parseAmount } from "./amount";
+import { CURRENCY_CODES, getFractionDigitCount } from "./currency";
+import { BILLING_CYCLES, MAX_REMIND_DAYS_BEFORE } from "./subscription";
+import type { SubscriptionFormValues } from "./subscriptionForm";
+
+export type SubscriptionErrorCode =
+  | "nameRequired"
+  | "amountInvalid"
+  | "amountHasDecimals"
+  | "amountTooPrecise"
+  | "dateBeforeStart"
+  | "dateDuplicated";
+
+function getRootValues(context: TestContext): SubscriptionFormValues {
+  return context.from?.at(-1)?.value as SubscriptionFormValues;
+}
+
+function findAmountError(text: string, digitCount: number, locale: string): SubscriptionErrorCode | null {
+  const amount = parseAmount(text, locale);
+  if (amount === null) return "amountInvalid";
+  if (new Big(amount).round(digitCount).eq(amount)) return null;
+  return digitCount === 0 ? "amountHasDecimals" : "amountTooPrecise";
+}
+
+function createAmountSchema(locale: string): StringSchema<string> {
+  return string()
+    .defined()
+    .test((text, context) => {
+      const message = findAmountError(text, getFractionDigitCount(getRootValues(context).currency), locale);
+      return message === null || context.createError({ message });
+    });
+}
+
+function isOnOrAfterStart(date: string | null, context: TestContext): boolean {
+  return date === null || date >= getRootValues(context).startDate;
+}
+
+function isUniqueChangeDate(date: string, context: TestContext): boolean {
+  return getRootValues(context).priceChanges.filter((change) => change.effectiveDate === date).length === 1;
+}
+
+/** Every message that the editor's controls can cause is a SubscriptionErrorCode. */
+export function createSubscriptionSchema(locale: string): ObjectSchema<SubscriptionFormValues> {
+  const dateSchema = string().defined().test("order", "dateBeforeStart", isOnOrAfterStart);
+  const itemIdSchema = string().nullable().defined();
+  return object({
+    name: string().trim().required("nameRequired"),
+    amount: createAmountSchema(locale),
+    currency: string().oneOf(CURRENCY_CODES).required(),
+    cycle: string().oneOf(BILLING_CYCLES).required(),
+    startDate: string().required(),
+    nextRenewal: dateSchema,
+    isInTrial: boolean().required(),
+    endDate: dateSchema.nullable(),
+    priceChanges: array(
+      object({
+        effectiveDate: dateSchema.test("unique", "dateDuplicated", isUniqueChangeDate),
+        amount: createAmountSchema(locale),
+      }),
+    ).required(),
+    remindDaysBefore: number().integer().min(0).max(MAX_REMIND_DAYS_BEFORE).required(),
+    categoryId: itemIdSchema,
+    linkedEntryId: itemIdSchema,
+    paymentCardId: itemIdSchema,
+    active: boolean().required(),
+    notes: string().defined(),
+  });
+}
