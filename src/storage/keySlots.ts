@@ -33,6 +33,10 @@ export async function writeKeySlot(
   await sql.runAsync("INSERT OR REPLACE INTO key_slots (name, envelope) VALUES (?, ?)", [name, envelope]);
 }
 
+export async function deleteKeySlot(sql: SqlConnection, name: KeySlotName): Promise<void> {
+  await sql.runAsync("DELETE FROM key_slots WHERE name = ?", [name]);
+}
+
 /** Throws DecryptionError when the slot is missing, damaged or under another `wrappingKey`. */
 export async function unwrapKeySlot(
   sql: SqlConnection,

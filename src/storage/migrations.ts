@@ -11,6 +11,7 @@ const MIGRATIONS = [
    );
    CREATE INDEX records_by_item ON records (item_id);
    CREATE INDEX current_records ON records (is_current) WHERE is_current = 1;
+   CREATE INDEX tombstones ON records (is_tombstone) WHERE is_tombstone = 1;
    CREATE TABLE outbox (sequence INTEGER PRIMARY KEY AUTOINCREMENT, record_id TEXT NOT NULL UNIQUE);
    CREATE TABLE key_slots (name TEXT PRIMARY KEY, envelope BLOB NOT NULL);
    CREATE TABLE local_data (

@@ -7,3 +7,63 @@ export async function enqueueRecords(sql: SqlConnection, recordIds: string[]): P
     [JSON.stringify(recordIds)],
   );
 }
+
+/** Queues every row in the order of writing, which keeps an item's tombstones oldest first. */
+export function enqueueAllRecords(sql: SqlConnection): Promise<void> {
+  return sql.execAsync(
+    "DELETE FROM outbox; INSERT INTO outbox (record_id) SELECT id FROM records ORDER BY rowid;",
+  );
+}
+
+export interface OutboxRow {
+  sequence: number;
+  id: string;
+  envelope: Uint8Array;
+}
+
+export function readOutboxRows(
+  sql: SqlConnection,
+  afterSequence: number,
+  maxRowCount: number,
+): Promise<OutboxRow[]> {
+  return sql.getAllAsync(
+    `SELECT sequence, id, envelope FROM outbox JOIN records ON id = record_id
+     WHERE sequence > ? ORDER BY sequence LIMIT ?`,
+    [afterSequence, maxRowCount],
+  );
+}
+
+/** Deletes by sequence, so that a record that became a tombstone during its upload stays queued. */
+export async function deleteOutboxRows(sql: SqlConnection, sequences: number[]): Promise<void> {
+  await sql.runAsync("DELETE FROM outbox WHERE sequence IN (SELECT value FROM json_each(?))", [
+    JSON.stringify(sequences),
+  ]);
+}
+
+async function queryCount(sql: SqlConnection, fromClause: string): Promise<number> {
+  const [row] = await sql.getAllAsync<{ rowCount: number }>(
+    `SELECT COUNT(*) AS rowCount FROM ${fromClause}`,
+    [],
+  );
+  return row?.rowCount ?? 0;
+}
+
+export function countOutboxRows(sql: SqlConnection): Promise<number> {
+  return queryCount(sql, "outbox");
+}
+
+export interface RecordCounts {
+  /** Excludes tombstones. */
+  recordCount: number;
+  deletedCount: number;
+}
+
+/** Counts the rows that are not queued, which are the rows that the server must have. */
+export async function countUploadedRecords(sql: SqlConnection): Promise<RecordCounts> {
+  const rowCount = (await queryCount(sql, "records")) - (await countOutboxRows(sql));
+  const deletedCount = await queryCount(
+    sql,
+    "records WHERE is_tombstone = 1 AND id NOT IN (SELECT record_id FROM outbox)",
+  );
+  return { recordCount: rowCount - deletedCount, deletedCount };
+}

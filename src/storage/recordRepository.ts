@@ -42,6 +42,22 @@ export async function readCurrentRecords(sql: SqlConnection, cipher: RecordCiphe
   );
 }
 
+/** Returns every readable record, in the order of writing. */
+export async function readRecordsInWriteOrder(
+  sql: SqlConnection,
+  cipher: RecordCipher,
+): Promise<ItemRecord[]> {
+  const rows = await sql.getAllAsync<RecordRow>(
+    "SELECT id, envelope FROM records WHERE is_tombstone = 0 ORDER BY rowid",
+    [],
+  );
+  return decryptRows(cipher, rows).records;
+}
+
+export function deleteTombstones(sql: SqlConnection): Promise<void> {
+  return sql.execAsync("DELETE FROM records WHERE is_tombstone = 1");
+}
+
 /** Returns the readable records of each of `itemIds`, oldest first. */
 export async function readHistories(
   sql: SqlConnection,

@@ -23,6 +23,7 @@ type ChangeListener = (changes: ItemChange[]) => void;
 /** An unlocked vault: its keys, its decrypted current items and its transactions. */
 export class Vault {
   private readonly listeners = new Set<ChangeListener>();
+  private readonly outboxListeners = new Set<() => void>();
   private isClosed = false;
   private pendingTransactionCount = 0;
 
@@ -56,6 +57,11 @@ export class Vault {
     this.listeners.add(listener);
   }
 
+  /** Calls `listener` after each commit that queues local changes for upload, until the vault closes. */
+  addOutboxListener(listener: () => void): void {
+    this.outboxListeners.add(listener);
+  }
+
   /** One user action is one transaction. If `work` or the commit fails, nothing changes. */
   async runTransaction<Result>(work: (transaction: VaultTransaction) => Promise<Result>): Promise<Result> {
     if (this.isClosed) throw new VaultLockedError();
@@ -79,6 +85,7 @@ export class Vault {
   close(): void {
     this.isClosed = true;
     this.listeners.clear();
+    this.outboxListeners.clear();
     this.clearSecretsIfUnused();
   }
 
@@ -90,7 +97,11 @@ export class Vault {
   }
 
   private adoptChanges(transaction: VaultTransaction): void {
-    const { currentRecords, damagedRecordIds } = this.contents;
+    const { currentRecords, damagedRecordIds, keys } = this.contents;
+    if (transaction.keys !== keys) {
+      keys.vaultKey.fill(0);
+      this.contents.keys = transaction.keys;
+    }
     const changes: ItemChange[] = [];
     for (const [itemId, record] of transaction.changedRecords) {
       changes.push({ previous: this.getItem(itemId) ?? null, current: record?.item ?? null });
@@ -98,6 +109,9 @@ export class Vault {
       else currentRecords.delete(itemId);
     }
     for (const recordId of transaction.repairedRecordIds) damagedRecordIds.delete(recordId);
+    if (transaction.hasQueuedRecords) {
+      for (const listener of this.outboxListeners) listener();
+    }
     if (changes.length === 0) return;
     for (const listener of this.listeners) listener(changes);
   }

@@ -4,9 +4,9 @@ import type { Item } from "@/domain/item";
 import type { Cryptography } from "@/services/cryptography";
 import type { SqlConnection } from "@/services/sqlConnection";
 
-import type { VaultKeys } from "./keySlots";
+import { deleteKeySlot, type VaultKeys, writeVaultKeys } from "./keySlots";
 import { createLocalData, type LocalData } from "./localData";
-import { enqueueRecords } from "./outbox";
+import { enqueueAllRecords, enqueueRecords } from "./outbox";
 import {
   compareRecords,
   createRecordCipher,
@@ -17,9 +17,11 @@ import {
   type VaultRecord,
 } from "./record";
 import {
+  deleteTombstones,
   listRecordIds,
   type ProgressListener,
   readHistories,
+  readRecordsInWriteOrder,
   readStoredTypes,
   setCurrentFlags,
   writeRecords,
@@ -46,13 +48,17 @@ export class VaultTransaction {
   readonly changedRecords = new Map<string, ItemRecord | null>();
   readonly repairedRecordIds: string[] = [];
   readonly localData: LocalData;
-  readonly recordCipher: RecordCipher;
+  /** `keys` and `recordCipher` change only in `replaceVaultKey`. */
+  keys: VaultKeys;
+  recordCipher: RecordCipher;
+  hasQueuedRecords = false;
 
   constructor(
     readonly sql: SqlConnection,
     private readonly cryptography: Cryptography,
     private readonly contents: VaultContents,
   ) {
+    this.keys = contents.keys;
     this.localData = createLocalData(sql, cryptography, contents.keys.masterKey);
     this.recordCipher = createRecordCipher(cryptography, contents.keys.vaultKey);
   }
@@ -136,6 +142,22 @@ export class VaultTransaction {
     return [...newRecords.values()];
   }
 
+  /**
+   * Moves this phone's items into another vault: re-encrypts every record under `vaultKey` and queues it.
+   * The recovery slot wraps the previous key, so it is deleted.
+   */
+  async replaceVaultKey(vaultKey: Uint8Array): Promise<void> {
+    const records = await readRecordsInWriteOrder(this.sql, this.recordCipher);
+    this.keys = { masterKey: this.keys.masterKey, vaultKey };
+    this.recordCipher = createRecordCipher(this.cryptography, vaultKey);
+    await this.storeRecords(records, { shouldUpload: false });
+    // Vaults restored from one backup share record ids, so these tombstones could delete the other vault's items.
+    await deleteTombstones(this.sql);
+    await enqueueAllRecords(this.sql);
+    await writeVaultKeys(this.sql, this.cryptography, this.keys);
+    await deleteKeySlot(this.sql, "recovery");
+  }
+
   private async selectNewRecords(records: VaultRecord[]): Promise<Map<string, VaultRecord>> {
     const storedTypes = await readStoredTypes(
       this.sql,
@@ -164,6 +186,8 @@ export class VaultTransaction {
     for (const id of recordIds) {
       if (this.contents.damagedRecordIds.has(id)) this.repairedRecordIds.push(id);
     }
-    if (shouldUpload) await enqueueRecords(this.sql, recordIds);
+    if (!shouldUpload || recordIds.length === 0) return;
+    await enqueueRecords(this.sql, recordIds);
+    this.hasQueuedRecords = true;
   }
 }

@@ -10,20 +10,20 @@ interface ApiClientOptions {
   syncToken?: string;
   /** Aborts every request of the client. */
   signal?: AbortSignal;
-  /** Per request, the response body included. */
-  timeoutMs?: number;
+  /** Replaces the default timeout, for a caller that must tell a timeout from other failures. */
+  timeoutSignal?: AbortSignal;
 }
 
 /** A typed client for the server. A network failure or timeout rejects; an HTTP error resolves with `error`. */
 export function createApiClient(
   baseUrl: string,
-  { syncToken, signal, timeoutMs = DEFAULT_TIMEOUT_MS }: ApiClientOptions = {},
+  { syncToken, signal, ...options }: ApiClientOptions = {},
 ): Client<paths> {
   return createClient<paths>({
     baseUrl,
     headers: syncToken ? { Authorization: `Bearer ${syncToken}` } : {},
     fetch(request) {
-      const timeoutSignal = AbortSignal.timeout(timeoutMs);
+      const timeoutSignal = options.timeoutSignal ?? AbortSignal.timeout(DEFAULT_TIMEOUT_MS);
       return fetch(request, {
         credentials: "omit",
         // A redirect could lead from HTTPS to HTTP or to another host.
