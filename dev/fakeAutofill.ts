@@ -17,6 +17,8 @@ export interface FakeAutofill extends Autofill {
   filledCredentials: Credentials[];
   /** Returns the id of `request`. */
   openPicker: (request: AutofillRequest) => string;
+  /** Null unless a picker intercepts the button. */
+  pressBackButton: (() => void) | null;
 }
 
 export function createFakeAutofillExtension(): FakeAutofillExtension {
@@ -56,6 +58,11 @@ export function createFakeAutofill(extension: AutofillExtension | null = null): 
       openRequestId.setState(null);
     },
     closePicker: async () => openRequestId.setState(null),
+    pressBackButton: null,
+    interceptBackButton(listener) {
+      autofill.pressBackButton = listener;
+      return () => void (autofill.pressBackButton = null);
+    },
   };
   return autofill;
 }

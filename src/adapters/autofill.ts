@@ -1,4 +1,4 @@
-import { Platform } from "react-native";
+import { BackHandler, Platform } from "react-native";
 
 import type { Autofill } from "@/services/autofill";
 
@@ -19,4 +19,12 @@ export const autofill: Autofill = {
   completeFill: (requestId, { username, password }) =>
     KeydueAutofill.completeFill(requestId, username, password),
   closePicker: (requestId) => KeydueAutofill.closePicker(requestId),
+  interceptBackButton(listener) {
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      listener();
+      // BackHandler is global, so the app's hidden navigator would receive the press next.
+      return true;
+    });
+    return () => subscription.remove();
+  },
 };

@@ -35,4 +35,6 @@ export interface Autofill {
   completeFill: (requestId: string, credentials: Credentials) => Promise<void>;
   /** Android only. Closes the picker without filling. */
   closePicker: (requestId: string) => Promise<void>;
+  /** Android only. Sends the Back button to `listener` alone, until the returned function is called. */
+  interceptBackButton: (listener: () => void) => () => void;
 }

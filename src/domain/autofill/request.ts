@@ -1,10 +1,17 @@
+interface CertificateHashes {
+  /** Colon-separated uppercase hex. */
+  sha256: string;
+  /** Padded base64url. */
+  sha512: string;
+}
+
 /** What Android reports about the app that shows the login form. */
 export interface AutofillCaller {
   packageName: string;
   /** Chosen by the app itself, so it proves nothing. */
   appName: string;
-  /** Signing certificates as base64 DER, newest first. Empty when the system hides the package. */
-  certificates: string[];
+  /** Newest first, including rotated ones. Empty when the system hides the package. */
+  certificates: CertificateHashes[];
   /** The scheme and host that the app claims for its web page, or null for native fields. */
   webOrigin: string | null;
 }
