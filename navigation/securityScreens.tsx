@@ -1,11 +1,9 @@
-import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+import { AuthenticatorImportScreen } from "@/features/totp/AuthenticatorImportScreen";
 
-import { ScreenLayout } from "@/ui/ScreenLayout";
+import { Stack } from "./stack";
 
-export function SecurityTab(): ReactNode {
-  const { t } = useTranslation();
-  return <ScreenLayout title={t("common.tabs.security")}>{null}</ScreenLayout>;
-}
+export { SecurityScreen as SecurityTab } from "@/features/security/SecurityScreen";
 
-export const securityScreens = <></>;
+export const securityScreens = (
+  <Stack.Screen name="AuthenticatorImport" component={AuthenticatorImportScreen} />
+);

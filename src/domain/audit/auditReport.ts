@@ -61,3 +61,9 @@ export function addEntryToReport(report: AuditReport, entry: Entry, facts: Passw
     report.uncheckedCount += 1;
   }
 }
+
+/** Returns null instead of 0 breached entries while a password is unchecked, since that does not mean safe. */
+export function countFinding(report: AuditReport, finding: Finding): number | null {
+  const entryCount = report.entriesByFinding[finding].length;
+  return finding === "breached" && entryCount === 0 && report.uncheckedCount > 0 ? null : entryCount;
+}

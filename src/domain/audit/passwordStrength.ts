@@ -11,14 +11,14 @@ const MAX_SCORED_LENGTH = 64;
 
 let estimator: ZxcvbnFactory | undefined;
 
-function createEstimator(): ZxcvbnFactory {
+export function createStrengthEstimator(): ZxcvbnFactory {
   const { dictionary, adjacencyGraphs } = loadWordLists();
   return new ZxcvbnFactory({ dictionary, graphs: adjacencyGraphs, maxLength: MAX_SCORED_LENGTH });
 }
 
 /** zxcvbn's score, at most MAX_WEAK_SCORE for a short password. The first call indexes the word lists. */
 export function scorePassword(password: string): StrengthScore {
-  estimator ??= createEstimator();
+  estimator ??= createStrengthEstimator();
   const { score, password: scoredText } = estimator.check(password);
   const isShort = Array.from(scoredText).length < MIN_PASSWORD_LENGTH;
   return isShort && score > MAX_WEAK_SCORE ? MAX_WEAK_SCORE : score;

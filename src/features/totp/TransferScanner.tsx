@@ -1,0 +1,76 @@
+import { selectionAsync } from "expo-haptics";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import {
+  addTransferPart,
+  listMissingPartNumbers,
+  type TransferErrorCause,
+  type TransferPart,
+} from "@/domain/totp/transferCode";
+import { useServices } from "@/hooks/appContext";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { Banner } from "@/ui/Banner";
+import { Button } from "@/ui/Button";
+import { PaddedCard } from "@/ui/Card";
+import { ProgressBar } from "@/ui/ProgressBar";
+import { ScreenLayout } from "@/ui/ScreenLayout";
+import { Text } from "@/ui/Text";
+
+interface TransferScannerProps {
+  parts: TransferPart[];
+  onChange: (parts: TransferPart[]) => void;
+}
+
+export function TransferScanner({ parts, onChange }: TransferScannerProps): ReactNode {
+  const { t } = useTranslation();
+  const { QrScanner } = useServices();
+  const navigation = useAppNavigation();
+  const [errorCause, setErrorCause] = useState<TransferErrorCause | null>(null);
+  const [firstPart] = parts;
+
+  function handleScan(text: string): void {
+    const result = addTransferPart(parts, text);
+    setErrorCause(result.status === "rejected" ? result.cause : null);
+    if (result.status !== "added") return;
+    void selectionAsync();
+    onChange(result.parts);
+  }
+
+  function discardParts(): void {
+    setErrorCause(null);
+    onChange([]);
+  }
+
+  return (
+    <ScreenLayout
+      title={t("totp.transfer.title")}
+      subtitle={t("totp.transfer.source")}
+      onBack={() => navigation.goBack()}
+      actions={
+        firstPart && (
+          <Button isCompact variant="secondary" label={t("totp.transfer.startOver")} onPress={discardParts} />
+        )
+      }
+    >
+      <PaddedCard>
+        {firstPart ? (
+          <>
+            <ProgressBar
+              label={t("totp.transfer.progress", { scannedCount: parts.length, count: firstPart.partCount })}
+              progress={parts.length / firstPart.partCount}
+            />
+            <Text>
+              {t("totp.transfer.missingParts", { numbers: listMissingPartNumbers(parts).join(", ") })}
+            </Text>
+          </>
+        ) : (
+          <Text color="bodyText">{t("totp.transfer.instructions")}</Text>
+        )}
+      </PaddedCard>
+      {errorCause && <Banner tone="danger" message={t(`totp.transfer.errors.${errorCause}`)} />}
+      <QrScanner onScan={handleScan} />
+      <Text variant="secondary">{t("totp.transfer.samePhoneHint")}</Text>
+    </ScreenLayout>
+  );
+}
