@@ -22,8 +22,8 @@ function BiometricButton({ onPress }: { onPress: () => void }): ReactNode {
   const method = useBiometricMethod();
   const isNarrow = useIsNarrowLayout();
   if (!method) return null;
-  if (isNarrow) return <IconButton {...method} onPress={onPress} />;
-  return <Button isCompact variant="text" {...method} onPress={onPress} />;
+  if (isNarrow) return <IconButton icon={method.icon} label={method.label} onPress={onPress} />;
+  return <Button isCompact variant="text" icon={method.icon} label={method.label} onPress={onPress} />;
 }
 
 interface UnlockPanelProps {

@@ -7,8 +7,9 @@ import { useServices, useStores } from "./appContext";
 /** Calls `showPrompt` once the app is active, and again after each return from the background. */
 export function useAutomaticBiometricPrompt(showPrompt: () => void, isPromptOpen: boolean): void {
   const { appLifecycle } = useServices();
-  const { session } = useStores();
-  const isPromptPendingRef = useRef(true);
+  const { autoLock, session } = useStores();
+  // Right after "Lock now", a face prompt would unlock the vault again without a tap.
+  const isPromptPendingRef = useRef(!autoLock.isLockedByUser());
 
   const handleVisibility = useEffectEvent((visibility: AppVisibility) => {
     // Android reports the prompt itself as "background", which must not reopen a cancelled prompt.

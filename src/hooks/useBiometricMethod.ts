@@ -13,6 +13,7 @@ const ICONS = { face: ScanFaceIcon, fingerprint: FingerprintIcon };
 const IOS_NAMES = { face: "faceId", fingerprint: "touchId" } as const;
 
 interface BiometricMethod {
+  name: BiometricType | "faceId" | "touchId";
   icon: LucideIcon;
   /** Such as "Use Face ID". */
   label: string;
@@ -35,5 +36,6 @@ export function useBiometricMethod(): BiometricMethod | null {
   }, [appLifecycle, biometrics]);
 
   if (!type) return null;
-  return { icon: ICONS[type], label: t(`lock.biometrics.${Platform.OS === "ios" ? IOS_NAMES[type] : type}`) };
+  const name = Platform.OS === "ios" ? IOS_NAMES[type] : type;
+  return { name, icon: ICONS[type], label: t(`lock.biometrics.${name}`) };
 }

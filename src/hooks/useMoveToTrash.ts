@@ -1,6 +1,8 @@
 import { useTranslation } from "react-i18next";
 
 import { getItemName, type Item } from "@/domain/item";
+import { getLocalDate } from "@/domain/subscriptions/calendarDate";
+import { listStillBilledSubscriptions } from "@/domain/subscriptions/links";
 import { useToast } from "@/ui/toast";
 
 import { useStores } from "./appContext";
@@ -15,12 +17,12 @@ export function useMoveToTrash(): (items: Item[], onMoved?: () => void) => void 
 
   /** Deleting a login cancels nothing, so the message names the subscriptions that are still billed. */
   function formatMessage(items: Item[]): string {
-    const itemIds = new Set<string | null>(items.map((item) => item.id));
-    const subscriptions = vault
-      .getState()
-      .subscriptions.filter((subscription) => itemIds.has(subscription.linkedEntryId) && subscription.active)
-      .map((subscription) => subscription.name)
-      .join(", ");
+    const billedSubscriptions = listStillBilledSubscriptions(
+      vault.getState().subscriptions,
+      items.map((item) => item.id),
+      getLocalDate(Date.now()),
+    );
+    const subscriptions = billedSubscriptions.map(getItemName).join(", ");
     const [firstItem] = items;
     if (firstItem && items.length === 1) {
       const name = getItemName(firstItem);

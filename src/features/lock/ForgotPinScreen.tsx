@@ -1,0 +1,18 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { ScreenProps } from "@/routes";
+import { Banner } from "@/ui/Banner";
+import { ScreenLayout } from "@/ui/ScreenLayout";
+
+import { RecoveryOptions } from "./RecoveryOptions";
+
+export function ForgotPinScreen({ navigation }: ScreenProps<"ForgotPin">): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ScreenLayout title={t("lock.forgot.title")} onBack={() => navigation.goBack()}>
+      <Banner message={t("lock.forgot.message")} />
+      <RecoveryOptions />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,39 @@
+import type { LucideIcon } from "lucide-react-native";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ListRow, type ListRowProps } from "@/ui/ListRow";
+import { SwitchRow } from "@/ui/SwitchRow";
+import { IconTile } from "@/ui/Tile";
+import type { Tone } from "@/ui/tokens";
+import { useIsNarrowLayout } from "@/ui/useIsNarrowLayout";
+
+import { useSetting } from "./useSetting";
+
+/** Omitted in a narrow layout, where the label needs the width. */
+export function RowIcon({ icon, tone }: { icon: LucideIcon; tone?: Tone }): ReactNode {
+  return useIsNarrowLayout() ? null : <IconTile icon={icon} tone={tone} size={32} />;
+}
+
+export function LinkRow({ icon, ...rowProps }: ListRowProps & { icon: LucideIcon }): ReactNode {
+  return <ListRow hasChevron leading={<RowIcon icon={icon} />} {...rowProps} />;
+}
+
+interface SettingSwitchRowProps {
+  name: "analyticsConsent" | "checkBreachesAutomatically" | "showReminderDetails" | "showSiteIcons";
+  icon: LucideIcon;
+}
+
+export function SettingSwitchRow({ name, icon }: SettingSwitchRowProps): ReactNode {
+  const { t } = useTranslation();
+  const [value, setValue] = useSetting(name);
+  return (
+    <SwitchRow
+      leading={<RowIcon icon={icon} />}
+      title={t(`settings.switches.${name}.title`)}
+      subtitle={t(`settings.switches.${name}.hint`)}
+      value={value}
+      onChange={setValue}
+    />
+  );
+}

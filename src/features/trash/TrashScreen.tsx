@@ -1,0 +1,95 @@
+import Trash2Icon from "lucide-react-native/icons/trash-2";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+
+import { getItemName, type Item } from "@/domain/item";
+import { countRemainingDays } from "@/domain/trash";
+import { useStores } from "@/hooks/appContext";
+import { useAsyncAction } from "@/hooks/useAsyncAction";
+import type { ScreenProps } from "@/routes";
+import { Button } from "@/ui/Button";
+import { Card } from "@/ui/Card";
+import { ConfirmationSheet } from "@/ui/ConfirmationSheet";
+import { EmptyState } from "@/ui/EmptyState";
+import { ListScreenLayout } from "@/ui/ListScreenLayout";
+import { useToast } from "@/ui/toast";
+
+import { TrashRow } from "./TrashRow";
+
+function DeleteConfirmationSheet({ items, onClose }: { items: Item[]; onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { trash } = useStores();
+  const { showToast } = useToast();
+  const count = items.length;
+  const name = count === 1 && items[0] ? getItemName(items[0]) : null;
+  const [deleteItems] = useAsyncAction(async () => {
+    await trash.deleteItems(items);
+    showToast(name === null ? t("trash.deletedMany", { count }) : t("trash.deleted", { name }));
+  });
+  return (
+    <ConfirmationSheet
+      title={name === null ? t("trash.deleteManyTitle", { count }) : t("trash.deleteTitle", { name })}
+      message={t("trash.deleteMessage")}
+      confirmLabel={t("trash.deletePermanently")}
+      onConfirm={deleteItems}
+      onClose={onClose}
+    />
+  );
+}
+
+export function TrashScreen({ navigation }: ScreenProps<"Trash">): ReactNode {
+  const { t } = useTranslation();
+  const { trash, vault } = useStores();
+  const { showToast } = useToast();
+  const trashedItems = useStore(vault, (state) => state.trashedItems);
+  const firstSeenTimes = useStore(trash, (state) => state.firstSeenTimes);
+  const [now] = useState(Date.now);
+  const [itemsToDelete, setItemsToDelete] = useState<Item[] | null>(null);
+  const items = [...trashedItems].sort((first, second) => (second.deletedAt ?? 0) - (first.deletedAt ?? 0));
+
+  const [restoreItem] = useAsyncAction(async (item: Item) => {
+    await trash.restoreItem(item);
+    showToast(t("trash.restored", { name: getItemName(item) }));
+  });
+
+  return (
+    <>
+      <ListScreenLayout
+        title={t("trash.title")}
+        subtitle={t("trash.subtitle")}
+        onBack={() => navigation.goBack()}
+        actions={
+          items.length > 0 && (
+            <Button
+              isCompact
+              variant="danger"
+              label={t("trash.emptyTrash")}
+              onPress={() => setItemsToDelete(items)}
+            />
+          )
+        }
+        listHeader={
+          items.length === 0 && (
+            <EmptyState icon={Trash2Icon} title={t("trash.empty.title")} message={t("trash.empty.message")} />
+          )
+        }
+        data={items}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item, index }) => (
+          <Card isFirst={index === 0} isLast={index === items.length - 1}>
+            <TrashRow
+              item={item}
+              remainingDayCount={countRemainingDays(item, firstSeenTimes, now)}
+              onRestore={() => restoreItem(item)}
+              onDelete={() => setItemsToDelete([item])}
+            />
+          </Card>
+        )}
+      />
+      {itemsToDelete && (
+        <DeleteConfirmationSheet items={itemsToDelete} onClose={() => setItemsToDelete(null)} />
+      )}
+    </>
+  );
+}
