@@ -44,13 +44,26 @@ export async function decryptBackup(
 }
 
 /** Returns the newest state of each item in `backup`. */
-export function listBackupItems(backup: Backup): Item[] {
+function listBackupItems(backup: Backup): Item[] {
   const currentRecords = new Map<string, ItemRecord>();
   for (const record of backup.records) {
     const current = currentRecords.get(record.item.id);
     if (!current || compareRecords(current, record) < 0) currentRecords.set(record.item.id, record);
   }
   return Array.from(currentRecords.values(), (record) => record.item);
+}
+
+export function countBackupContents(
+  backup: Backup,
+): Record<"entries" | "subscriptions" | "trashedItems" | "earlierVersions", number> {
+  const items = listBackupItems(backup);
+  const activeItems = items.filter((item) => !isTrashed(item));
+  return {
+    entries: activeItems.filter((item) => item.kind === "entry").length,
+    subscriptions: activeItems.filter((item) => item.kind === "subscription").length,
+    trashedItems: items.length - activeItems.length,
+    earlierVersions: backup.records.length - items.length,
+  };
 }
 
 /** Also returns the readable history of an item whose current row is damaged. */

@@ -1,11 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { Button } from "./Button";
+import { Paragraph } from "./Paragraph";
 import { Sheet } from "./Sheet";
-import { Text } from "./Text";
-import { SPACING } from "./tokens";
 
 interface ConfirmationSheetProps {
   /** Names the item. */
@@ -37,13 +35,9 @@ export function ConfirmationSheet({
 
   return (
     <Sheet title={title} onClose={onClose}>
-      <Text color="bodyText" style={styles.message}>
-        {message}
-      </Text>
+      <Paragraph>{message}</Paragraph>
       <Button variant={isDestructive ? "danger" : "primary"} label={confirmLabel} onPress={confirmAction} />
       <Button variant="text" label={cancelLabel ?? t("common.cancel")} onPress={onClose} />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ message: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.sm } });

@@ -26,3 +26,10 @@ export function openTab(page: Page, name: string) {
 export function fillInput(page: Page, label: string, text: string) {
   return page.getByRole("textbox", { name: label, exact: true }).fill(text);
 }
+
+export function openRoute(page: Page, name: string, params?: object) {
+  return page.evaluate((route) => globalThis.keydue.stores.routeRequests.requestRoute(route), {
+    name,
+    params,
+  });
+}

@@ -1,0 +1,130 @@
+import { buildEntry, buildSubscription } from "@tests/support/builders";
+import { createTestVault, restartStores, simulateFullDisk, TEST_PIN } from "@tests/support/testVault";
+import fc from "fast-check";
+
+import { readAllRecords } from "@/storage/backup";
+
+const PASSWORD = "maple orbit cactus lantern";
+const entry = buildEntry({ title: "Bank", password: "original" });
+
+async function createAndOpenBackup({ backup }) {
+  return backup.openBackup(await backup.createBackup(PASSWORD), PASSWORD);
+}
+
+async function createBackedUpVault() {
+  const app = await createTestVault({ items: [entry] });
+  return { ...app, backup: await createAndOpenBackup(app.stores) };
+}
+
+async function listPasswords({ vault }) {
+  return (await vault.listVersions(entry.id)).map(({ item }) => item.password);
+}
+
+async function readRecordsById({ session }) {
+  const records = await session.getVault().runTransaction(readAllRecords);
+  return Object.fromEntries(records.map((record) => [record.id, record]));
+}
+
+test.each([
+  ["merge", ["newer", "original"]],
+  ["replace", ["original", "newer", "original"]],
+])("after an edit, %s leaves the versions %j", async (mode, expectedPasswords) => {
+  const { stores, backup } = await createBackedUpVault();
+  await stores.vault.updateItems([entry.id], { password: "newer" });
+
+  await stores.backup.restoreBackup(backup, mode);
+
+  expect(await listPasswords(stores)).toEqual(expectedPasswords);
+});
+
+test.each([
+  ["merge", []],
+  ["replace", ["Added later"]],
+])("%s moves %j to the trash", async (mode, expectedTitles) => {
+  const { stores, backup } = await createBackedUpVault();
+  await stores.vault.saveItems([buildEntry({ title: "Added later" })]);
+
+  await stores.backup.restoreBackup(backup, mode);
+
+  expect(stores.vault.getState().trashedItems.map((item) => item.title)).toEqual(expectedTitles);
+});
+
+test("a permanently deleted entry returns once, however often it is restored", async () => {
+  const { stores, backup } = await createBackedUpVault();
+  await stores.vault.deletePermanently([entry.id]);
+
+  await stores.backup.restoreBackup(backup, "merge");
+  await stores.backup.restoreBackup(backup, "merge");
+
+  expect(await listPasswords(stores)).toEqual(["original"]);
+});
+
+test("merging repairs a damaged row", async () => {
+  const app = await createBackedUpVault();
+  app.services.sqlite.exec("UPDATE records SET envelope = zeroblob(80)");
+  const { stores } = await restartStores(app);
+  await stores.session.submitPin(TEST_PIN);
+
+  await stores.backup.restoreBackup(app.backup, "merge");
+
+  expect(stores.vault.getState()).toMatchObject({ entries: [{ title: "Bank" }], damagedRecordCount: 0 });
+});
+
+test("the free plan does not limit a restore", async () => {
+  const source = await createTestVault({ items: Array.from({ length: 600 }, () => buildEntry()) });
+  const { stores } = await createTestVault({ tier: "free" });
+
+  await stores.backup.restoreBackup(await createAndOpenBackup(source.stores), "merge");
+
+  expect(stores.vault.getState().entries).toHaveLength(600);
+});
+
+test("a restore that fills the disk stores nothing", async () => {
+  const source = await createTestVault({ items: Array.from({ length: 100 }, () => buildEntry()) });
+  const app = await createTestVault();
+  await simulateFullDisk(app);
+
+  await app.stores.backup
+    .restoreBackup(await createAndOpenBackup(source.stores), "merge")
+    .catch(() => undefined);
+
+  expect(await readRecordsById(app.stores)).toEqual({});
+});
+
+test("an empty vault takes the backup's settings, except for analytics consent", async () => {
+  const source = await createTestVault();
+  await source.stores.settings.updateSettings({ homeCurrency: "SEK", analyticsConsent: true });
+  const { stores } = await createTestVault();
+
+  await stores.backup.restoreBackup(await createAndOpenBackup(source.stores), "merge");
+
+  expect(stores.settings.getState()).toMatchObject({ homeCurrency: "SEK", analyticsConsent: false });
+});
+
+test("backup then restore is an identity on every record", async () => {
+  const text = fc.string({ unit: "binary" });
+  const item = fc.oneof(
+    fc.record({ title: text, password: text, urls: fc.array(text) }).map(buildEntry),
+    fc.record({ name: text, active: fc.boolean() }).map(buildSubscription),
+  );
+  const changes = fc.array(
+    fc.record({ notes: text, deletedAt: fc.option(fc.constant(Date.now()), { freq: 2 }) }),
+    { maxLength: 4 },
+  );
+
+  await fc.assert(
+    fc.asyncProperty(fc.array(fc.tuple(item, changes), { maxLength: 40, size: "max" }), async (histories) => {
+      const items = histories.flatMap(([first, laterChanges]) => [
+        first,
+        ...laterChanges.map((change) => ({ ...first, ...change })),
+      ]);
+      const [source, target] = await Promise.all([createTestVault({ items }), createTestVault()]);
+
+      await target.stores.backup.restoreBackup(await createAndOpenBackup(source.stores), "merge");
+
+      expect(await readRecordsById(target.stores)).toEqual(await readRecordsById(source.stores));
+      expect(target.stores.vault.getState()).toEqual(source.stores.vault.getState());
+    }),
+    { seed: 1, numRuns: 10 },
+  );
+});

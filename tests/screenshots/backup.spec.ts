@@ -1,0 +1,45 @@
+import { readFileSync } from "node:fs";
+
+import { expect, test } from "@playwright/test";
+
+import { TEST_PIN } from "../../dev/testPin";
+import { captureScreen } from "../support/captureScreen";
+import { clickButton, fillInput, openPreview, openRoute, runDevControl } from "../support/preview";
+
+const PASSWORD = "maple orbit cactus lantern";
+
+test("backup and restore", async ({ page }) => {
+  await openPreview(page);
+  await runDevControl(page, "Vault: add sample items");
+  await openRoute(page, "Backup");
+  await fillInput(page, "Backup password", "password1");
+  await clickButton(page, "Create backup");
+  await captureScreen(page, "backup-weak-password");
+
+  await fillInput(page, "Backup password", PASSWORD);
+  await fillInput(page, "Repeat backup password", PASSWORD);
+  await clickButton(page, "Create backup");
+  const download = page.waitForEvent("download");
+  for (const key of [...TEST_PIN.split(""), "Continue"]) await clickButton(page, key);
+  const buffer = readFileSync(await (await download).path());
+  await captureScreen(page, "backup-created");
+
+  await clickButton(page, "Done");
+  await openRoute(page, "RestoreBackup");
+  await captureScreen(page, "restore-empty");
+
+  const fileChooser = page.waitForEvent("filechooser");
+  await clickButton(page, "Choose backup file");
+  await (
+    await fileChooser
+  ).setFiles({ name: "keydue-2027-01-08.keydue", mimeType: "application/octet-stream", buffer });
+  await fillInput(page, "Backup password", "wrong");
+  await clickButton(page, "Open backup");
+  await expect(page.getByText("Can't open backup")).toBeVisible();
+  await captureScreen(page, "restore-error");
+
+  await fillInput(page, "Backup password", PASSWORD);
+  await clickButton(page, "Open backup");
+  await page.getByRole("radio", { name: "Replace" }).click();
+  await captureScreen(page, "restore-preview");
+});
