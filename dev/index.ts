@@ -4,8 +4,8 @@ import { AppRegistry, Platform } from "react-native";
 
 import { createStores, loadStores } from "@/stores/createStores";
 
-import { App } from "../App";
 import { AutofillApp } from "../AutofillApp";
+import { AppWithSamplePicker } from "./AppWithSamplePicker";
 import { listControls } from "./controls";
 import type { DevApp } from "./devEnvironment";
 
@@ -30,5 +30,5 @@ function createRoot<Props extends object>(Component: ComponentType<Props & DevAp
   return (props) => createElement(Suspense, null, createElement(StartedRoot, props));
 }
 
-registerRootComponent(createRoot<object>(App));
+registerRootComponent(createRoot<object>(AppWithSamplePicker));
 AppRegistry.registerComponent("autofill", () => createRoot<{ requestId: string }>(AutofillApp));

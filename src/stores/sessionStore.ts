@@ -67,6 +67,7 @@ export function createSessionStore(services: Services, database: Database): Sess
   const effects: UnlockedEffect[] = [];
   let cleanups: ReturnType<UnlockedEffect>[] = [];
   let vault: Vault | null = null;
+  let pendingBiometricResult: Promise<BiometricResult> | null = null;
 
   function getVault(): Vault {
     if (!vault) throw new VaultLockedError();
@@ -216,8 +217,15 @@ export function createSessionStore(services: Services, database: Database): Sess
     createVault: (pin) => enqueueTask(() => createVault(pin)),
     submitPin: (pin) =>
       enqueueTask(() => submitPin(pin).catch((error: unknown) => ({ status: reportUnavailableKeys(error) }))),
-    submitBiometrics: (promptMessage) =>
-      enqueueTask(() => submitBiometrics(promptMessage).catch(reportUnavailableKeys)),
+    submitBiometrics(promptMessage) {
+      // The app and the autofill picker can both ask when Android resumes, and one prompt serves both.
+      pendingBiometricResult ??= enqueueTask(() =>
+        submitBiometrics(promptMessage).catch(reportUnavailableKeys),
+      ).finally(() => {
+        pendingBiometricResult = null;
+      });
+      return pendingBiometricResult;
+    },
     recoverVault: (vaultKey, newPin) => enqueueTask(() => recoverVault(vaultKey, newPin)),
     lockVault,
     eraseVault: () => enqueueTask(eraseVault),
