@@ -1,0 +1,72 @@
+import type { Entry } from "../entries/entry";
+import { foldText } from "../foldText";
+import type { Subscription } from "../subscriptions/subscription";
+import { mapInBatches, type ReportProgress } from "./batches";
+import { getSiteName } from "./entryRow";
+import type { EntryRow, ImportRow, SubscriptionRow } from "./importResult";
+
+type EntryValues = EntryRow["values"];
+
+/** Entries can be duplicates only when their keys are equal. */
+function getEntryKey({ type, title, username, password, urls, notes, fields }: EntryValues): string {
+  if (type !== "login")
+    return [type, password, notes, ...Object.values(fields).filter(Boolean).sort()].join("\n");
+  return [type, username, password, urls[0] ? getSiteName(urls[0]) : foldText(title)].join("\n");
+}
+
+function getSubscriptionKey({ name, amount, currency, cycle }: SubscriptionRow["values"]): string {
+  return [foldText(name), Number(amount), currency, cycle].join("\n");
+}
+
+/** True when importing `values` would add nothing to `entry`. Exporters title the same login differently. */
+function containsValues(entry: Entry, values: EntryValues): boolean {
+  return (
+    (values.type === "login" || entry.title === values.title) &&
+    entry.notes.includes(values.notes) &&
+    (!values.totpSecret || entry.totpSecret === values.totpSecret) &&
+    values.urls.slice(1).every((url) => entry.urls.includes(url)) &&
+    values.customFields.every(({ value }) => entry.customFields.some((field) => field.value === value))
+  );
+}
+
+function groupByKey<Value>(values: Value[], getKey: (value: Value) => string): Map<string, Set<Value>> {
+  const groups = new Map<string, Set<Value>>();
+  for (const value of values) {
+    const key = getKey(value);
+    groups.set(key, (groups.get(key) ?? new Set<Value>()).add(value));
+  }
+  return groups;
+}
+
+/** Removes the first match from `candidates`, and returns whether there was one. */
+function takeMatch<Value>(candidates: Set<Value> | undefined, isMatch: (value: Value) => boolean): boolean {
+  for (const candidate of candidates ?? []) {
+    if (isMatch(candidate)) return candidates?.delete(candidate) ?? false;
+  }
+  return false;
+}
+
+/**
+ * Omits the rows that repeat an earlier row exactly, and those that the vault already has. An item of the vault
+ * accounts for one row only, so a second import adds exactly the rows that the first one skipped.
+ */
+export function selectNewRows(
+  rows: ImportRow[],
+  vault: { entries: Entry[]; subscriptions: Subscription[] },
+  reportProgress: ReportProgress = () => undefined,
+): Promise<ImportRow[]> {
+  const entriesByKey = groupByKey(vault.entries, getEntryKey);
+  const subscriptionsByKey = groupByKey(vault.subscriptions, getSubscriptionKey);
+  const seenRows = new Set<string>();
+
+  function isDuplicate(row: ImportRow): boolean {
+    const rowText = JSON.stringify([row.categoryName, row.values]);
+    if (seenRows.has(rowText)) return true;
+    seenRows.add(rowText);
+    return row.kind === "entry"
+      ? takeMatch(entriesByKey.get(getEntryKey(row.values)), (entry) => containsValues(entry, row.values))
+      : takeMatch(subscriptionsByKey.get(getSubscriptionKey(row.values)), () => true);
+  }
+
+  return mapInBatches(rows, (row) => (isDuplicate(row) ? null : row), reportProgress);
+}

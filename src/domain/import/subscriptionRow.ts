@@ -1,0 +1,128 @@
+import { isIsoDate } from "../isoDate";
+import { parseAmount } from "../subscriptions/amount";
+import { type CurrencyCode, getFractionDigitCount } from "../subscriptions/currency";
+import { type BillingCycle, MAX_REMIND_DAYS_BEFORE, type PriceChange } from "../subscriptions/subscription";
+import { CellPool } from "./cellPool";
+import { parseBoolean } from "./cellText";
+import type { Cell, SubscriptionField } from "./columns";
+import { isBlank } from "./csvRows";
+import { type DateOrder, parseTimestamp, readDate } from "./dateText";
+import type { RowWarning, SkippedRow, SkipReason, SubscriptionRow } from "./importResult";
+import { isJsonObject, parseJsonArray } from "./jsonValue";
+import { type DecimalSeparator, parseCurrency, parseCycle, type PriceReading, readPrice } from "./priceText";
+
+export const DATE_FIELDS = ["startDate", "nextRenewal", "trialEndDate", "endDate"] as const;
+
+/** What the file as a whole, or the user, says about how to read each row. */
+export interface SubscriptionConventions {
+  today: string;
+  dateOrder: DateOrder;
+  /** Null when no amount in the file shows it. */
+  decimalSeparator: DecimalSeparator | null;
+  defaultCurrency: CurrencyCode;
+  /** Null when the header implies none. */
+  defaultCycle: BillingCycle | null;
+}
+
+function isPriceChange(change: unknown): change is PriceChange {
+  return (
+    isJsonObject(change) &&
+    typeof change.effectiveDate === "string" &&
+    isIsoDate(change.effectiveDate) &&
+    typeof change.amount === "string" &&
+    parseAmount(change.amount, "en") === change.amount
+  );
+}
+
+function parsePriceChanges(text: string): PriceChange[] | null {
+  const changes = parseJsonArray(text.trim());
+  if (!changes?.every(isPriceChange)) return null;
+  return changes.sort((first, second) => Date.parse(first.effectiveDate) - Date.parse(second.effectiveDate));
+}
+
+function parseRemindDays(text: string): number | null {
+  const dayCount = Number(text);
+  return Number.isInteger(dayCount) && dayCount >= 0 && dayCount <= MAX_REMIND_DAYS_BEFORE ? dayCount : null;
+}
+
+/** No supported currency has three decimals, so "1.299" is 1299 unless the file's other amounts disagree. */
+function chooseAmount({ amounts }: PriceReading, decimalSeparator: DecimalSeparator | null): string {
+  return amounts[decimalSeparator ?? (amounts.point.includes(".") ? "comma" : "point")];
+}
+
+/** Builds a subscription from the cells of one row. A value that fits no field is added to the notes. */
+export function createSubscriptionRow(
+  rowNumber: number,
+  cells: Cell<SubscriptionField>[],
+  { today, dateOrder, decimalSeparator, defaultCurrency, defaultCycle }: SubscriptionConventions,
+): SubscriptionRow | SkippedRow {
+  const pool = new CellPool(cells.filter((cell) => cell.column.field === "notes" || !isBlank(cell.value)));
+  const skipRow = (reason: SkipReason, value: string): SkippedRow => ({
+    rowNumber,
+    reason,
+    value: value.trim(),
+  });
+
+  const name = pool.takeValue("name").trim();
+  if (!name) return { rowNumber, reason: "missingName" };
+
+  if (!pool.peekValue("amount")) return { rowNumber, reason: "missingAmount" };
+  const price = pool.takeParsedValue("amount", readPrice);
+  if (!price) return skipRow("invalidAmount", pool.peekValue("amount"));
+
+  const currencyText = pool.takeValue("currency") || price.currencyText || defaultCurrency;
+  const currency = parseCurrency(currencyText, defaultCurrency);
+  if (!currency) return skipRow("invalidCurrency", currencyText);
+
+  const cycleText = pool.takeValue("cycle") || price.cycleText || defaultCycle;
+  const cycle = cycleText ? parseCycle(cycleText) : "monthly";
+  if (!cycle) return skipRow("invalidCycle", cycleText ?? "");
+
+  const [startDate, nextRenewal, trialEndDate = null, endDate = null] = DATE_FIELDS.map((field) =>
+    pool.takeParsedValue(field, (text) => {
+      const readings = readDate(text);
+      return readings[dateOrder] ?? readings.dayFirst ?? readings.monthFirst;
+    }),
+  );
+  const invalidDate = DATE_FIELDS.map((field) => pool.peekValue(field)).find(Boolean);
+  if (invalidDate) return skipRow("invalidDate", invalidDate);
+
+  const warnings: RowWarning[] = [];
+  const isAmbiguousAmount =
+    price.amounts.point !== price.amounts.comma && getFractionDigitCount(currency) > 0;
+  if (isAmbiguousAmount && !decimalSeparator) warnings.push("assumedThousands");
+  if (!cycleText) warnings.push("assumedCycle");
+  if (!startDate && !nextRenewal) warnings.push("assumedRenewal");
+
+  const remindDaysBefore = pool.takeParsedValue("remindDaysBefore", parseRemindDays);
+  const createdAt = pool.takeParsedValue("createdAt", parseTimestamp);
+  const categoryName = pool.takeValue("category").trim();
+  const links = {
+    entryTitle: pool.takeValue("linkedEntry"),
+    entryUsername: pool.takeValue("linkedUsername"),
+    cardTitle: pool.takeValue("linkedCard"),
+  };
+  const values = {
+    name,
+    amount: chooseAmount(price, decimalSeparator),
+    currency,
+    cycle,
+    startDate: startDate ?? nextRenewal ?? today,
+    nextRenewal: nextRenewal ?? startDate ?? today,
+    trialEndDate,
+    endDate,
+    active: pool.takeParsedValue("active", parseBoolean) ?? true,
+    priceChanges: pool.takeParsedValue("priceChanges", parsePriceChanges) ?? [],
+    ...(remindDaysBefore !== null && { remindDaysBefore }),
+    ...(createdAt !== null && { createdAt }),
+    // Last, because it takes whatever remains.
+    notes: takeNotes(pool),
+  };
+  return { kind: "subscription", rowNumber, categoryName, warnings, values, links };
+}
+
+function takeNotes(pool: CellPool<SubscriptionField>): string {
+  const notes = pool.takeValue("notes");
+  const otherLines = pool.listRemainingCells().map(({ column, value }) => `${column.label}: ${value.trim()}`);
+  return [notes, ...otherLines].filter(Boolean).join("\n");
+}
