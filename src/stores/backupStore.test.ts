@@ -1,8 +1,12 @@
 import { buildEntry, buildSubscription } from "@tests/support/builders";
-import { createTestVault, restartStores, simulateFullDisk, TEST_PIN } from "@tests/support/testVault";
+import {
+  createTestVault,
+  readVaultContents,
+  restartStores,
+  simulateFullDisk,
+  TEST_PIN,
+} from "@tests/support/testVault";
 import fc from "fast-check";
-
-import { readAllRecords } from "@/storage/backup";
 
 const PASSWORD = "maple orbit cactus lantern";
 const entry = buildEntry({ title: "Bank", password: "original" });
@@ -18,11 +22,6 @@ async function createBackedUpVault() {
 
 async function listPasswords({ vault }) {
   return (await vault.listVersions(entry.id)).map(({ item }) => item.password);
-}
-
-async function readRecordsById({ session }) {
-  const records = await session.getVault().runTransaction(readAllRecords);
-  return Object.fromEntries(records.map((record) => [record.id, record]));
 }
 
 test.each([
@@ -88,7 +87,7 @@ test("a restore that fills the disk stores nothing", async () => {
     .restoreBackup(await createAndOpenBackup(source.stores), "merge")
     .catch(() => undefined);
 
-  expect(await readRecordsById(app.stores)).toEqual({});
+  expect((await readVaultContents(app.stores)).records).toEqual([]);
 });
 
 test("an empty vault takes the backup's settings, except for analytics consent", async () => {
@@ -122,7 +121,7 @@ test("backup then restore is an identity on every record", async () => {
 
       await target.stores.backup.restoreBackup(await createAndOpenBackup(source.stores), "merge");
 
-      expect(await readRecordsById(target.stores)).toEqual(await readRecordsById(source.stores));
+      expect(await readVaultContents(target.stores)).toEqual(await readVaultContents(source.stores));
       expect(target.stores.vault.getState()).toEqual(source.stores.vault.getState());
     }),
     { seed: 1, numRuns: 10 },

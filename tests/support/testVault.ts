@@ -1,5 +1,6 @@
 import type { Item } from "@/domain/item";
 import type { Tier } from "@/domain/planLimits";
+import { readAllRecords } from "@/storage/backup";
 import { createStores, loadStores } from "@/stores/createStores";
 
 import { createFakeAppLifecycle } from "../../dev/fakeAppLifecycle";
@@ -65,4 +66,13 @@ export async function simulateFullDisk({ services: { sqlite }, stores }) {
 /** Moves the wall clock without touching timers. Jest restores it after the test. */
 export function advanceClock(durationMs) {
   jest.spyOn(Date, "now").mockReturnValue(Date.now() + durationMs);
+}
+
+/** Every version of every item, ordered by record id, and the settings. */
+export async function readVaultContents({ session, settings }) {
+  const records = await session.getVault().runTransaction(readAllRecords);
+  return {
+    records: records.sort((first, second) => (first.id < second.id ? -1 : 1)),
+    settings: settings.getState(),
+  };
 }
