@@ -1,6 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getLocales } from "expo-localization";
-import { openDatabaseAsync } from "expo-sqlite";
 
 import { appLifecycle } from "@/adapters/appLifecycle";
 import { liveUpdates } from "@/adapters/liveUpdates";
@@ -11,13 +10,14 @@ import { createFakeServices } from "../fakeServices";
 import { FakeDatePicker, FakeQrScanner } from "../fakeViews";
 import { browserCryptography } from "./browserCryptography";
 import { browserFiles } from "./browserFiles";
+import { openBrowserSqlConnection } from "./browserSqlite";
 import { showControlMenu } from "./controlMenu";
 
 export const environment: DevEnvironment = {
   createServices: () => ({
     ...createFakeServices(AsyncStorage),
     apiUrl: new URLSearchParams(location.search).get("apiUrl") ?? getDevApiUrl(location.hostname),
-    openSqlConnection: () => openDatabaseAsync("vault.db"),
+    openSqlConnection: openBrowserSqlConnection,
     getDeviceLocales: getLocales,
     keychain: AsyncStorage,
     preferences: AsyncStorage,
