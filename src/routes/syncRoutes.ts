@@ -1,5 +1,6 @@
 export type SyncRoutes = {
   Sync: undefined;
+  AddPhone: undefined;
   JoinVault: undefined;
   RecoverFromCloud: undefined;
   RecoveryKey: undefined;

@@ -1,0 +1,101 @@
+import ScanQrCodeIcon from "lucide-react-native/icons/scan-qr-code";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+
+import { PasteButton } from "@/components/PasteButton";
+import { useStores } from "@/hooks/appContext";
+import { useDraftState } from "@/hooks/useDraftState";
+import type { ScreenProps } from "@/routes";
+import { type PairingInput, parsePairingCode, parsePasscode } from "@/sync/pairingCode";
+import { Banner } from "@/ui/Banner";
+import { Button } from "@/ui/Button";
+import { Card } from "@/ui/Card";
+import { ScreenLayout } from "@/ui/ScreenLayout";
+import { Text } from "@/ui/Text";
+import { TextField } from "@/ui/TextField";
+
+import { PairingScanSheet } from "./PairingScanSheet";
+import { useEnrollment } from "./useEnrollment";
+
+export function JoinVaultScreen({ navigation }: ScreenProps<"JoinVault">): ReactNode {
+  const { t } = useTranslation();
+  const { entitlement, sync } = useStores();
+  const isPremium = useStore(entitlement, (state) => state.tier === "premium");
+  const [input, setInput] = useDraftState<PairingInput>({ code: "", passcode: "" });
+  const [isScanning, setIsScanning] = useState(false);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const { startEnrollment, isEnrolling, failure, clearFailure, confirmationSheet } = useEnrollment(
+    (deviceName) => sync.joinVault(input, deviceName),
+  );
+  const codeError = parsePairingCode(input.code) ? undefined : t("sync.join.invalidCode");
+  const passcodeError = parsePasscode(input.passcode) ? undefined : t("sync.join.invalidPasscode");
+  const passcodeFailure = failure === "wrongPasscode" ? t("sync.failures.wrongPasscode") : undefined;
+
+  function updateInput(changes: Partial<PairingInput>): void {
+    setInput({ ...input, ...changes });
+    setIsSubmitted(false);
+    clearFailure();
+  }
+
+  function submitInput(): void {
+    setIsSubmitted(true);
+    if (!codeError && !passcodeError) startEnrollment();
+  }
+
+  return (
+    <ScreenLayout
+      title={t("sync.join.title")}
+      onBack={() => navigation.goBack()}
+      footer={
+        <>
+          {failure && !passcodeFailure && <Banner tone="danger" message={t(`sync.failures.${failure}`)} />}
+          <Button label={t("sync.join.submit")} isLoading={isEnrolling} onPress={submitInput} />
+        </>
+      }
+    >
+      {!isPremium && (
+        <Banner
+          tone="accent"
+          message={t("sync.failures.premiumRequired")}
+          action={{
+            label: t("sync.seePremium"),
+            onPress: () => navigation.navigate("Premium", { reason: "sync" }),
+          }}
+        />
+      )}
+      <Text color="bodyText">{t("sync.join.instructions")}</Text>
+      <Button
+        variant="secondary"
+        icon={ScanQrCodeIcon}
+        label={t("sync.join.scan")}
+        onPress={() => setIsScanning(true)}
+      />
+      <Card>
+        <TextField
+          isVerbatim
+          label={t("sync.join.code")}
+          errorMessage={isSubmitted ? codeError : undefined}
+          value={input.code}
+          onChangeText={(code) => updateInput({ code })}
+          trailing={<PasteButton label={t("sync.join.paste")} onPaste={(code) => updateInput({ code })} />}
+        />
+        <TextField
+          isVerbatim
+          autoCapitalize="characters"
+          returnKeyType="done"
+          label={t("sync.join.passcode")}
+          hint={t("sync.join.passcodeHint")}
+          errorMessage={isSubmitted ? (passcodeError ?? passcodeFailure) : undefined}
+          value={input.passcode}
+          onChangeText={(passcode) => updateInput({ passcode })}
+          onSubmitEditing={submitInput}
+        />
+      </Card>
+      {isScanning && (
+        <PairingScanSheet onScan={(code) => updateInput({ code })} onClose={() => setIsScanning(false)} />
+      )}
+      {confirmationSheet}
+    </ScreenLayout>
+  );
+}
