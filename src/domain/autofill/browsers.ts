@@ -14,6 +14,7 @@ const SAMSUNG_INTERNET =
 /**
  * SHA-256 fingerprints of release certificates by package name. Source: Google's list of privileged apps for
  * credential providers, as mirrored in bitwarden/android at 1b6a90e (fido2_privileged_google.json).
+ * Its C8:A2:E9:… for Samsung Internet is omitted: that is Android's platform test key, which anyone can sign with.
  */
 const BROWSER_FINGERPRINTS = new Map([
   [
