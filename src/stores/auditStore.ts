@@ -21,7 +21,7 @@ export type BreachCheckState = { status: "idle" | "failed" } | { status: "runnin
 interface AuditState {
   /** Null until the first audit after an unlock is complete. */
   report: AuditReport | null;
-  /** Between 0 and 1 during an audit that takes more than one time slice, otherwise null. */
+  /** Between 0 and 1 while scoring new passwords takes more than one time slice, otherwise null. */
   auditProgress: number | null;
   breachCheck: BreachCheckState;
 }

@@ -14,6 +14,9 @@ import { createPasswordCache, type PasswordCache } from "./passwordCache";
 import { createTimeSlicer, type TimeSlicer } from "./timeSlicer";
 import type { VaultState } from "./vaultStore";
 
+/** `progress` is between 0 and 1. */
+type ProgressListener = (progress: number) => void;
+
 /** Holds everything that the audit knows about the passwords of one unlocked vault. */
 export class VaultAuditor {
   readonly breachResults: PasswordCache<BreachResult>;
@@ -39,30 +42,23 @@ export class VaultAuditor {
     };
   }
 
-  /** Scores only the passwords without a cached score. `onProgress` receives a fraction between time slices. */
+  /** Runs in time slices. `onProgress` follows the only slow step, scoring the passwords without a cached score. */
   async buildReport(
     { entries, trashedItems }: VaultState,
-    onProgress: (progress: number) => void,
+    onProgress: ProgressListener,
   ): Promise<AuditReport> {
     await Promise.all([this.scores.loadValues(), this.breachResults.loadValues()]);
     const slicer = createTimeSlicer(this.lockSignal);
     const auditedEntries = entries.filter((entry) => entry.password);
     this.useCounts = await countPasswordUses(auditedEntries, slicer);
     this.deleteUnusedResults(trashedItems);
+    await this.scoreNewPasswords(slicer, onProgress);
 
     const report = createEmptyReport();
     const now = Date.now();
     for (const entry of auditedEntries) {
-      if (slicer.isSliceExpired()) {
-        onProgress(report.auditedCount / auditedEntries.length);
-        await slicer.waitForNextSlice();
-      }
-      const facts = this.getFacts(entry.password);
-      if (facts.score === undefined) {
-        facts.score = scorePassword(entry.password);
-        this.scores.setValue(entry.password, facts.score);
-      }
-      addEntryToReport(report, entry, facts, now);
+      if (slicer.isSliceExpired()) await slicer.waitForNextSlice();
+      addEntryToReport(report, entry, this.getFacts(entry.password), now);
     }
     return report;
   }
@@ -75,6 +71,20 @@ export class VaultAuditor {
   close(): void {
     this.lockController.abort();
     void this.saveResults();
+  }
+
+  private async scoreNewPasswords(slicer: TimeSlicer, onProgress: ProgressListener): Promise<void> {
+    const passwords = Array.from(this.useCounts.keys()).filter(
+      (password) => this.scores.getValue(password) === undefined,
+    );
+    for (const [passwordIndex, password] of passwords.entries()) {
+      if (slicer.isSliceExpired()) {
+        // A single changed password reports nothing, so that no progress bar flashes after a save.
+        if (passwordIndex > 0) onProgress(passwordIndex / passwords.length);
+        await slicer.waitForNextSlice();
+      }
+      this.scores.setValue(password, scorePassword(password));
+    }
   }
 
   /** A trashed entry keeps its results, so that restoring it restores its badge. */

@@ -22,7 +22,8 @@ const MIN_SECRET_LENGTH = 8;
 const BASE32_PATTERN = /^[A-Z2-7]+$/;
 /** Hyphens and white space group the characters of a displayed secret, and `=` pads its end. */
 const SECRET_FORMATTING_PATTERN = /[\s-]+|=[=\s]*$/g;
-const URI_PATTERN = /^([a-z][a-z\d+.-]*):\/\/([^/?#]*)[^?]*(?:\?([^#]*))?/i;
+/** "#" starts no fragment: sites leave it unescaped in names, and the parameters after it change the code. */
+const URI_PATTERN = /^([a-z][a-z\d+.-]*):\/\/([^/?]*)[^?]*(?:\?(.*))?/is;
 
 const STEAM_PARAMETERS: TotpParameters = { ...DEFAULT_TOTP_PARAMETERS, totpDigits: 5, totpEncoder: "steam" };
 

@@ -1,0 +1,120 @@
+import { test } from "@playwright/test";
+
+import { buildEntry } from "../support/builders";
+import { captureScreen } from "../support/captureScreen";
+import { clickButton, fillInput, openPreview, openTab, runDevControl } from "../support/preview";
+import { buildTransferCode } from "../support/transferCodes";
+
+const LONG_TITLE = "Northern Regional Teachers' Credit Union online banking and mortgage portal";
+
+async function openVault(page, controlName, items = []) {
+  await openPreview(page);
+  await runDevControl(page, controlName);
+  await page.evaluate((newItems) => globalThis.keydue.stores.vault.saveItems(newItems), items);
+  await page.evaluate(async () => void (await globalThis.keydue.stores.audit.runAudit()));
+}
+
+async function scanCode(page, text) {
+  await fillInput(page, "QR code content", text);
+  await clickButton(page, "Simulate scan");
+}
+
+test("security tab without findings", async ({ page }) => {
+  await openVault(page, "Vault: create empty");
+  await openTab(page, "Security");
+  await captureScreen(page, "security-empty");
+
+  const entry = buildEntry({ password: "kT7#vQm2-xR9pLw4Nb8z" });
+  await page.evaluate((item) => globalThis.keydue.stores.vault.saveItems([item]), entry);
+  await clickButton(page, "Check all for breaches");
+  await captureScreen(page, "security-clean");
+});
+
+test("security tab with findings", async ({ page }) => {
+  await openVault(page, "Vault: add sample items", [buildEntry({ title: LONG_TITLE, password: "password" })]);
+  await openTab(page, "Security");
+  await captureScreen(page, "security");
+
+  await clickButton(page, "Check all for breaches");
+  await page.getByRole("button", { name: "Breached: 2" }).waitFor();
+  await page.evaluate(() => globalThis.keydue.services.breachRanges.setIsReachable(false));
+  await clickButton(page, "Check all for breaches");
+  await captureScreen(page, "security-offline");
+
+  await page.evaluate(() => {
+    globalThis.keydue.services.breachRanges.fetchRange = () => new Promise(() => {});
+  });
+  await clickButton(page, "Check all for breaches");
+  await captureScreen(page, "security-checking");
+
+  await clickButton(page, "Reused: 4");
+  await captureScreen(page, "security-reused");
+
+  await clickButton(page, /Café Forum/);
+  await captureScreen(page, "security-fix");
+
+  await clickButton(page, "View entry");
+  await captureScreen(page, "security-breached-entry");
+});
+
+test("generator", async ({ page }) => {
+  await openVault(page, "Vault: create empty");
+  await openTab(page, "Security");
+  await clickButton(page, "Password generator");
+  await captureScreen(page, "generator-password");
+
+  await page.getByRole("radio", { name: "Passphrase" }).click();
+  await captureScreen(page, "generator-passphrase");
+});
+
+test("two-factor codes", async ({ page }) => {
+  const totpSecret = "GEZDGNBVGY3TQOJQ";
+  await openVault(page, "Vault: add sample items", [
+    buildEntry({
+      title: LONG_TITLE,
+      username: "alex.morgan@example.com",
+      totpSecret,
+      totpDigits: 8,
+      totpPeriod: 60,
+    }),
+    buildEntry({ title: "Steam", username: "alexm", totpSecret, totpDigits: 5, totpEncoder: "steam" }),
+  ]);
+  await page.getByRole("radio", { name: "Codes" }).click();
+  await captureScreen(page, "totp-codes");
+
+  await clickButton(page, /^GitHub/);
+  await captureScreen(page, "totp-detail");
+
+  await clickButton(page, "Edit");
+  await fillInput(page, "Two-factor setup key", "0189");
+  await clickButton(page, "Save");
+  await captureScreen(page, "totp-field-error");
+
+  await clickButton(page, "Scan QR code");
+  await scanCode(page, `otpauth://hotp/alex?secret=${totpSecret}`);
+  await captureScreen(page, "totp-scan-error");
+});
+
+test("Google Authenticator import", async ({ page }) => {
+  const label = "alex@example.com";
+  const fillerEntries = Array.from({ length: 38 }, () => buildEntry());
+  await openVault(page, "Vault: add sample items", fillerEntries);
+  await openTab(page, "Security");
+  await clickButton(page, "Import from Google Authenticator");
+  await captureScreen(page, "transfer-scan");
+
+  const lastAccounts = [
+    { issuer: "Fastmail", label, secret: "fastmail-secret" },
+    { issuer: "Office VPN", label: "amorgan", type: 1 },
+  ];
+  await scanCode(page, buildTransferCode(lastAccounts, { partIndex: 1, partCount: 2 }));
+  await scanCode(page, "https://example.com");
+  await captureScreen(page, "transfer-scan-error");
+
+  const firstAccounts = [
+    { issuer: "Dropbox", label, secret: "dropbox-secret" },
+    { issuer: LONG_TITLE, label, secret: "credit-union-secret" },
+  ];
+  await scanCode(page, buildTransferCode(firstAccounts, { partCount: 2 }));
+  await captureScreen(page, "transfer-preview");
+});
