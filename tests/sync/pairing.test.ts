@@ -1,0 +1,213 @@
+import { buildCategory, buildEntry } from "@tests/support/builders";
+import { setUpFakeServer } from "@tests/support/fakeServer";
+import {
+  createPairedPhone,
+  createPhone,
+  createSyncedPhone,
+  listTitles,
+  restartPhone,
+  setTier,
+  syncPhones,
+} from "@tests/support/syncPhones";
+import { advanceClock } from "@tests/support/testVault";
+
+const server = setUpFakeServer();
+
+test("turning sync on again after a lost response and a restart creates one cloud copy", async () => {
+  let phone = await createPhone({ items: [buildEntry()] });
+  server.dropResponses("POST /devices");
+  await expect(phone.stores.sync.createCloudCopy("Phone")).rejects.toMatchObject({ reason: "unreachable" });
+
+  server.stopIntercepting();
+  phone = await restartPhone(phone);
+  await phone.stores.sync.createCloudCopy("Phone");
+  await syncPhones(phone);
+
+  expect(server.vaults.map((vault) => vault.records.length)).toEqual([1]);
+});
+
+test("turning sync on needs Premium", async () => {
+  const phone = await createPhone({ tier: "free" });
+
+  await expect(phone.stores.sync.createCloudCopy("Phone")).rejects.toMatchObject({
+    reason: "premiumRequired",
+  });
+});
+
+describe("joining", () => {
+  let firstPhone;
+  let secondPhone;
+  let offer;
+
+  beforeEach(async () => {
+    firstPhone = await createSyncedPhone({ items: [buildEntry({ title: "Bank" })] });
+    secondPhone = await createPhone({ items: [buildEntry({ title: "Mail" })] });
+    offer = await firstPhone.stores.sync.createPairingOffer();
+  });
+
+  function joinVault(phone = secondPhone, input = offer) {
+    return phone.stores.sync.joinVault(input, "Second phone");
+  }
+
+  async function expectJoinAfterRestart() {
+    server.stopIntercepting();
+    secondPhone = await restartPhone(secondPhone);
+    await joinVault();
+    await syncPhones(secondPhone, firstPhone);
+
+    expect(listTitles(firstPhone)).toEqual(["Bank", "Mail"]);
+    expect(listTitles(await restartPhone(secondPhone))).toEqual(["Bank", "Mail"]);
+    expect(server.vaults[0].devices).toHaveLength(2);
+    expect(server.vaults[0].pairings).toEqual([]);
+  }
+
+  test("combines the items of both phones", async () => {
+    await expectJoinAfterRestart();
+  });
+
+  test("brings the joining phone's history", async () => {
+    const [mail] = secondPhone.stores.vault.getState().entries;
+    await secondPhone.stores.vault.updateItems([mail.id], { title: "Webmail" });
+
+    await joinVault();
+    await syncPhones(secondPhone, firstPhone);
+
+    const versions = await firstPhone.stores.vault.listVersions(mail.id);
+    expect(versions.map((version) => version.item.title)).toEqual(["Webmail", "Mail"]);
+  });
+
+  test("can be repeated after the claim's response is lost", async () => {
+    server.dropResponses("POST /pairings/{id}/claim");
+    await expect(joinVault()).rejects.toMatchObject({ reason: "unreachable" });
+
+    await expectJoinAfterRestart();
+  });
+
+  test("can be repeated after a lock during the claim", async () => {
+    server.interceptRoute("POST /pairings/{id}/claim", (respond) => {
+      secondPhone.stores.session.lockVault();
+      return respond();
+    });
+    await expect(joinVault()).rejects.toMatchObject({ name: "VaultLockedError" });
+
+    await expectJoinAfterRestart();
+  });
+
+  test("can be repeated after a write fails between re-encrypting the records and storing the key", async () => {
+    const { sqlite } = secondPhone.services;
+    sqlite.exec(
+      "CREATE TRIGGER failure BEFORE INSERT ON key_slots BEGIN SELECT RAISE(ABORT, 'I/O error'); END",
+    );
+    await expect(joinVault()).rejects.toMatchObject({ message: "I/O error" });
+    sqlite.exec("DROP TRIGGER failure");
+
+    await expectJoinAfterRestart();
+  });
+
+  test("can be repeated after the confirmation's response is lost", async () => {
+    server.dropResponses("POST /pairings/{id}/confirm");
+    await joinVault();
+    await syncPhones(secondPhone);
+
+    await expectJoinAfterRestart();
+  });
+
+  test("with a second code removes the device that an abandoned claim registered", async () => {
+    server.dropResponses("POST /pairings/{id}/claim");
+    await expect(joinVault()).rejects.toMatchObject({ reason: "unreachable" });
+    await firstPhone.stores.sync.cancelPairing(offer.deviceId);
+    offer = await firstPhone.stores.sync.createPairingOffer();
+
+    await expectJoinAfterRestart();
+  });
+
+  test("does not delete an item that the joining phone had deleted from its own copy", async () => {
+    const [bank] = firstPhone.stores.vault.getState().entries;
+    const records = await firstPhone.stores.vault.listVersions(bank.id);
+    await secondPhone.stores.session
+      .getVault()
+      .runTransaction((transaction) => transaction.mergeRecords(records, { shouldUpload: true }));
+    await secondPhone.stores.vault.deletePermanently([bank.id]);
+
+    await expectJoinAfterRestart();
+  });
+
+  test("after a revocation uploads what was saved in between", async () => {
+    await joinVault();
+    await firstPhone.stores.sync.revokeDevice(offer.deviceId);
+    await secondPhone.stores.vault.saveItems([buildEntry({ title: "Shop" })]);
+    await secondPhone.stores.sync.leaveVault();
+
+    await joinVault(secondPhone, await firstPhone.stores.sync.createPairingOffer());
+    await syncPhones(secondPhone, firstPhone);
+
+    expect(listTitles(firstPhone)).toEqual(["Bank", "Mail", "Shop"]);
+  });
+
+  test("with a wrong passcode sends no claim", async () => {
+    await expect(joinVault(secondPhone, { ...offer, passcode: "00000-00000" })).rejects.toMatchObject({
+      reason: "wrongPasscode",
+    });
+
+    expect(server.countRequests("POST /pairings/{id}/claim")).toBe(0);
+  });
+
+  test("with a used code is refused", async () => {
+    await joinVault();
+    await syncPhones(secondPhone);
+
+    await expect(joinVault(await createPhone())).rejects.toMatchObject({ reason: "pairingNotFound" });
+  });
+
+  test("needs Premium on the joining phone", async () => {
+    await setTier(secondPhone, "free");
+
+    await expect(joinVault()).rejects.toMatchObject({ reason: "premiumRequired" });
+  });
+});
+
+describe("categories of the same name", () => {
+  function buildCategorizedItems(categoryName, title) {
+    const category = buildCategory({ name: categoryName });
+    return [category, buildEntry({ title, categoryId: category.id })];
+  }
+
+  test("become one on both phones, with the entries of both", async () => {
+    const items = buildCategorizedItems("Work", "Bank");
+    const firstPhone = await createSyncedPhone({ items });
+    advanceClock(60_000);
+
+    const secondPhone = await createPairedPhone(firstPhone, { items: buildCategorizedItems("work", "Mail") });
+    await syncPhones(secondPhone, firstPhone);
+
+    for (const { stores } of [firstPhone, secondPhone]) {
+      const { categories, entries } = stores.vault.getState();
+      expect(categories.map((category) => category.name)).toEqual(["Work"]);
+      expect(entries.map((entry) => entry.categoryId)).toEqual([items[0].id, items[0].id]);
+      expect(stores.sync.getState().conflictItemIds).toEqual([]);
+    }
+  });
+
+  test("are merged without overriding an edit that is still on an offline phone", async () => {
+    const olderCategory = buildCategory({ name: "Work" });
+    advanceClock(60_000);
+    const [duplicate, entry] = buildCategorizedItems("Work", "Bank");
+    const firstPhone = await createSyncedPhone({ items: [duplicate, entry] });
+    const offlinePhone = await createPairedPhone(firstPhone);
+    await offlinePhone.stores.sync.setSyncEnabled(false);
+    advanceClock(60_000);
+    await offlinePhone.stores.vault.updateItems([entry.id], { password: "edited offline" });
+    advanceClock(60_000);
+
+    const thirdPhone = await createPairedPhone(firstPhone, { items: [olderCategory] });
+    await offlinePhone.stores.sync.setSyncEnabled(true);
+    await syncPhones(thirdPhone, offlinePhone, offlinePhone, firstPhone, thirdPhone);
+
+    for (const { stores } of [firstPhone, offlinePhone, thirdPhone]) {
+      expect(stores.vault.getItem(entry.id)).toMatchObject({
+        password: "edited offline",
+        categoryId: olderCategory.id,
+      });
+    }
+  });
+});
