@@ -1,11 +1,21 @@
-import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+import { CancelSubscriptionScreen } from "@/features/subscriptions/CancelSubscriptionScreen";
+import { ForecastScreen } from "@/features/subscriptions/ForecastScreen";
+import { SubscriptionDetailScreen } from "@/features/subscriptions/SubscriptionDetailScreen";
+import { SubscriptionEditorScreen } from "@/features/subscriptions/SubscriptionEditorScreen";
 
-import { ScreenLayout } from "@/ui/ScreenLayout";
+import { SHEET_SCREEN_OPTIONS, Stack } from "./stack";
 
-export function SubscriptionsTab(): ReactNode {
-  const { t } = useTranslation();
-  return <ScreenLayout title={t("common.tabs.subscriptions")}>{null}</ScreenLayout>;
-}
+export { SubscriptionsScreen as SubscriptionsTab } from "@/features/subscriptions/SubscriptionsScreen";
 
-export const subscriptionScreens = <></>;
+export const subscriptionScreens = (
+  <>
+    <Stack.Screen name="SubscriptionDetail" component={SubscriptionDetailScreen} />
+    <Stack.Screen
+      name="SubscriptionEditor"
+      component={SubscriptionEditorScreen}
+      options={SHEET_SCREEN_OPTIONS}
+    />
+    <Stack.Screen name="CancelSubscription" component={CancelSubscriptionScreen} />
+    <Stack.Screen name="Forecast" component={ForecastScreen} />
+  </>
+);

@@ -15,7 +15,7 @@ interface RatesState {
 }
 
 export interface RatesStore extends ReadonlyStore<RatesState> {
-  /** Downloads rates if a subscription needs them and the cache is stale. A failure keeps the cache. */
+  /** Runs by itself when a subscription needs rates and the cache is stale. A failure keeps the cache. */
   refreshRates: () => Promise<void>;
 }
 
@@ -55,20 +55,24 @@ export function createRatesStore(
   }
 
   async function refreshRates(): Promise<void> {
-    await cacheLoad;
-    if (apiUrl === null || !needsRates()) return;
+    if (apiUrl === null) return;
     pendingDownload ??= downloadRates(apiUrl).catch(ignoreError);
     await pendingDownload;
   }
 
+  async function refreshStaleRates(): Promise<void> {
+    await cacheLoad;
+    if (needsRates()) await refreshRates();
+  }
+
   vault.subscribe((state, previous) => {
-    if (state.subscriptions !== previous.subscriptions) void refreshRates();
+    if (state.subscriptions !== previous.subscriptions) void refreshStaleRates();
   });
   settings.subscribe((state, previous) => {
-    if (state.homeCurrency !== previous.homeCurrency) void refreshRates();
+    if (state.homeCurrency !== previous.homeCurrency) void refreshStaleRates();
   });
   appLifecycle.subscribe((visibility) => {
-    if (visibility === "active") void refreshRates();
+    if (visibility === "active") void refreshStaleRates();
   });
   session.addUnlockedEffect(() => {
     lockController = new AbortController();

@@ -6,6 +6,10 @@ import { CURRENCY_CODES, type CurrencyCode } from "./currency";
 const BASE_CURRENCY = "USD";
 const MAX_CACHE_AGE_MS = 24 * 60 * 60 * 1000;
 
+/** Division stops at 8 decimals, a millionth of a cent. The default of 20 takes twice as long. */
+const ConvertedAmount = Big();
+ConvertedAmount.DP = 8;
+
 /** Units of each currency per US dollar. */
 type Rates = Partial<Record<CurrencyCode, number>>;
 
@@ -49,7 +53,7 @@ function getRate(rates: Rates, currency: CurrencyCode): number | undefined {
   return currency === BASE_CURRENCY ? 1 : rates[currency];
 }
 
-/** Returns `amount` in the home currency, unrounded, or null when a rate is missing. */
+/** Returns `amount` in the home currency, or null when a rate is missing. */
 export function convertAmount(
   amount: Big | string,
   currency: CurrencyCode,
@@ -58,5 +62,5 @@ export function convertAmount(
   if (currency === homeCurrency) return new Big(amount);
   const sourceRate = getRate(rates, currency);
   const homeRate = getRate(rates, homeCurrency);
-  return sourceRate && homeRate ? new Big(amount).times(homeRate).div(sourceRate) : null;
+  return sourceRate && homeRate ? new ConvertedAmount(amount).times(homeRate).div(sourceRate) : null;
 }

@@ -59,7 +59,7 @@ export function listRenewalDates(subscription: Schedule, fromDate: string, toDat
   const renewalDates: string[] = [];
   for (let cycleCount = countCyclesUntil(anchorDate, cycle, rangeStart); ; cycleCount += 1) {
     const renewalDate = addCycles(anchorDate, cycle, cycleCount);
-    // A date after the year 9999 starts with "+" and compares below `rangeStart`.
+    // A date after the year 9999 compares below `rangeStart`.
     const isInRange = renewalDate >= rangeStart && renewalDate <= toDate;
     if (!isInRange || (endDate && renewalDate >= endDate)) return renewalDates;
     renewalDates.push(renewalDate);

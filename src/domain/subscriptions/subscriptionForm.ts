@@ -12,8 +12,13 @@ type EditableFields = Required<
   Omit<Subscription, "id" | "kind" | "createdAt" | "updatedAt" | "deletedAt" | "cancellationDate">
 >;
 
-/** Amounts are text as the user typed it. While `isInTrial`, `nextRenewal` is the day on which the trial ends. */
-export type SubscriptionFormValues = Omit<EditableFields, "trialEndDate"> & { isInTrial: boolean };
+/** Amounts are text as the user typed it. */
+export interface SubscriptionFormValues extends Omit<EditableFields, "trialEndDate"> {
+  /** Makes `nextRenewal` the day on which the trial ends. */
+  isInTrial: boolean;
+  /** True until the user picks `nextRenewal`. Meanwhile it follows the start date and the cycle. */
+  isRenewalSuggested: boolean;
+}
 
 export function getNewFormValues(
   currency: CurrencyCode,
@@ -27,6 +32,7 @@ export function getNewFormValues(
     cycle: "monthly",
     startDate: today,
     nextRenewal: addCycles(today, "monthly", 1),
+    isRenewalSuggested: true,
     isInTrial: false,
     endDate: null,
     priceChanges: [],
@@ -52,6 +58,7 @@ export function getFormValues(
     startDate: subscription.startDate,
     nextRenewal:
       findNextRenewal({ ...subscription, active: true, endDate: null }, today) ?? subscription.nextRenewal,
+    isRenewalSuggested: false,
     isInTrial: isInTrial(subscription, today),
     endDate: subscription.endDate ?? null,
     priceChanges: (subscription.priceChanges ?? []).map((change) => ({
@@ -93,7 +100,7 @@ function parseValidAmount(text: string, locale: string): string {
 
 /** `values` must have passed the form's schema. */
 export function parseFormValues(values: SubscriptionFormValues, locale: string): EditableFields {
-  const { isInTrial: hasTrial, ...fields } = values;
+  const { isInTrial: hasTrial, isRenewalSuggested: _isRenewalSuggested, ...fields } = values;
   return {
     ...fields,
     amount: parseValidAmount(fields.amount, locale),

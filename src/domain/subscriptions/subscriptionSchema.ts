@@ -15,8 +15,12 @@ import { CURRENCY_CODES, getFractionDigitCount } from "./currency";
 import { BILLING_CYCLES, MAX_REMIND_DAYS_BEFORE } from "./subscription";
 import type { SubscriptionFormValues } from "./subscriptionForm";
 
+const MAX_NAME_LENGTH = 200;
+const MAX_NOTES_LENGTH = 50_000;
+
 export type SubscriptionErrorCode =
   | "nameRequired"
+  | "textTooLong"
   | "amountInvalid"
   | "amountHasDecimals"
   | "amountTooPrecise"
@@ -56,12 +60,13 @@ export function createSubscriptionSchema(locale: string): ObjectSchema<Subscript
   const dateSchema = string().defined().test("order", "dateBeforeStart", isOnOrAfterStart);
   const itemIdSchema = string().nullable().defined();
   return object({
-    name: string().trim().required("nameRequired"),
+    name: string().trim().required("nameRequired").max(MAX_NAME_LENGTH, "textTooLong"),
     amount: createAmountSchema(locale),
     currency: string().oneOf(CURRENCY_CODES).required(),
     cycle: string().oneOf(BILLING_CYCLES).required(),
     startDate: string().required(),
     nextRenewal: dateSchema,
+    isRenewalSuggested: boolean().required(),
     isInTrial: boolean().required(),
     endDate: dateSchema.nullable(),
     priceChanges: array(
@@ -75,6 +80,6 @@ export function createSubscriptionSchema(locale: string): ObjectSchema<Subscript
     linkedEntryId: itemIdSchema,
     paymentCardId: itemIdSchema,
     active: boolean().required(),
-    notes: string().defined(),
+    notes: string().defined().max(MAX_NOTES_LENGTH, "textTooLong"),
   });
 }

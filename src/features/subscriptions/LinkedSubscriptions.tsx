@@ -6,9 +6,7 @@ import { useStore } from "zustand";
 import type { Entry } from "@/domain/entries/entry";
 import { listLinkedSubscriptions, listRenewalsAfterCardExpiry } from "@/domain/subscriptions/links";
 import { useStores } from "@/hooks/appContext";
-import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useDateFormat } from "@/hooks/useDateFormat";
-import { usePlanLimitGuard } from "@/hooks/usePlanLimit";
 import { useToday } from "@/hooks/useToday";
 import { Banner } from "@/ui/Banner";
 import { ListRow } from "@/ui/ListRow";
@@ -16,14 +14,14 @@ import { Section } from "@/ui/Section";
 import { IconTile } from "@/ui/Tile";
 
 import { SubscriptionRow } from "./SubscriptionRow";
+import { useAddSubscription } from "./useAddSubscription";
 
 /** The part of an entry's detail that lists a login's subscriptions, or what a card pays for. */
 export function LinkedSubscriptions({ entry }: { entry: Entry }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const today = useToday();
   const { formatDate } = useDateFormat();
-  const guardPlanLimit = usePlanLimitGuard("subscription");
+  const addSubscription = useAddSubscription();
   const subscriptions = useStore(useStores().vault, (state) => state.subscriptions);
   const linkedSubscriptions = listLinkedSubscriptions(subscriptions, entry.id);
   const unpaidRenewals = listRenewalsAfterCardExpiry(linkedSubscriptions, entry, today);
@@ -51,9 +49,7 @@ export function LinkedSubscriptions({ entry }: { entry: Entry }): ReactNode {
           <ListRow
             title={t("subscriptions.add")}
             leading={<IconTile icon={PlusIcon} />}
-            onPress={() =>
-              guardPlanLimit(() => navigation.navigate("SubscriptionEditor", { linkedEntryId: entry.id }))
-            }
+            onPress={() => addSubscription(entry.id)}
           />
         )}
       </Section>

@@ -1,3 +1,4 @@
+import type Big from "big.js";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -11,7 +12,7 @@ import { useIsNarrowLayout } from "@/ui/useIsNarrowLayout";
 import { useConversion } from "./useConversion";
 
 interface PriceProps {
-  amount: string;
+  amount: Big | string;
   currency: CurrencyCode;
 }
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import type { AccessibilityProps } from "react-native";
 
 import { findRenewalAfterCardExpiry } from "@/domain/subscriptions/links";
 import { getPriceOn } from "@/domain/subscriptions/prices";
@@ -14,13 +15,17 @@ import { StatusBadges } from "./StatusBadges";
 import { SubscriptionIcon } from "./SubscriptionIcon";
 import { useLinkedEntry } from "./useLinkedEntry";
 
-interface SubscriptionRowProps {
+export interface SubscriptionRowProps extends AccessibilityProps {
   subscription: Subscription;
   today: string;
 }
 
 /** Shows the date and price of the next charge. */
-export function SubscriptionRow({ subscription, today }: SubscriptionRowProps): ReactNode {
+export function SubscriptionRow({
+  subscription,
+  today,
+  ...accessibilityProps
+}: SubscriptionRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatStatus } = useSubscriptionFormat();
@@ -30,6 +35,7 @@ export function SubscriptionRow({ subscription, today }: SubscriptionRowProps): 
   const chargeDate = status.state === "billed" ? status.nextRenewal : today;
   return (
     <ListRow
+      {...accessibilityProps}
       isTruncated
       title={subscription.name}
       subtitle={`${formatStatus(status)} · ${t(`subscriptions.cycles.${subscription.cycle}`)}`}
