@@ -40,7 +40,7 @@ async function previewBytes(bytes: Uint8Array, options: ImportOptions): Promise<
       throw new Error(`date "${result.date.text}" is ambiguous: pass --day-first or --month-first`);
     case "needsMapping": {
       const mapping = result.suggestedMapping;
-      if (!isMappingComplete(mapping))
+      if (!isMappingComplete(mapping) || !("password" in mapping.columnIndexes))
         throw new Error("columns are ambiguous: the app asks the user to map them");
       // The app asks the user to confirm this mapping first.
       return { ...(await previewBytes(bytes, { ...options, mapping })), suggestedMapping: mapping };

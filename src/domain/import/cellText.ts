@@ -11,7 +11,8 @@ const URL_PATTERN = /^(?:[a-z][a-z\d+.-]*:\/\/\S|(?:(?:[a-z\d-]+\.)+[a-z]{2,}|\d
 const PLACEHOLDER_URL_PATTERN = /^https?:\/\/(?:sn)?$/;
 
 export function parseBoolean(text: string): boolean | null {
-  const word = foldText(text.trim());
+  // A spreadsheet can save 1 as "1.0".
+  const word = foldText(text.trim()).replace(/[.,]0+$/, "");
   if (TRUE_PATTERN.test(word)) return true;
   return FALSE_PATTERN.test(word) ? false : null;
 }

@@ -64,10 +64,13 @@ export function suggestMapping(samples: ColumnSample[], kind: ColumnMapping["kin
   const urlIndex = samples.findIndex(({ firstValue, nextValue }) =>
     `${firstValue}${nextValue}`.includes("://"),
   );
+  // Older Zoho Vault files leave these two columns without a label.
+  const unlabeledFields = ["username", "password"];
   const fields: (string | null)[] = hasHeader
-    ? samples.map(
-        ({ firstValue }, index) => resolveColumn(firstValue).field ?? (index === urlIndex ? "url" : null),
-      )
+    ? samples.map(({ firstValue, nextValue }, index) => {
+        if (index === urlIndex && !resolveColumn(firstValue).field) return "url";
+        return !firstValue && nextValue ? (unlabeledFields.shift() ?? null) : resolveColumn(firstValue).field;
+      })
     : (HEADERLESS_ORDERS[urlIndex] ?? []).slice(0, samples.length);
   const assignedFields = MAPPED_FIELDS[kind].filter((field) => fields.includes(field));
   const columnIndexes = Object.fromEntries(assignedFields.map((field) => [field, fields.indexOf(field)]));
@@ -129,5 +132,7 @@ export function hasAmbiguousColumns(columns: Column<EntryField>[]): boolean {
   if (new Set(passwordRanks).size < passwordRanks.length) return true;
   if (hasAnyField("cardNumber", "number", "firstName", "fullName", "ssid")) return false;
   if (!hasAnyField("password")) return hasAnyField(null) || !hasAnyField("notes", "totp", "url", "username");
-  return hasAnyField(null) && !(hasAnyField("username", "email") && hasAnyField("title", "url"));
+  if (hasAnyField("username", "email")) return hasAnyField(null) && !hasAnyField("title", "url");
+  // These labels name the entry in some files and the user in others.
+  return hasAnyField(null, "identifier") || columns.some(({ label }) => /account/i.test(label));
 }

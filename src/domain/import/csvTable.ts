@@ -11,6 +11,12 @@ export interface CsvTable {
   rows: CsvRow[];
 }
 
+interface CsvLayout {
+  delimiter: string;
+  headerRow: CsvRow | undefined;
+  sampleRows: CsvRow[];
+}
+
 const DELIMITERS = [",", ";", "\t", "|"];
 const SAMPLE_LENGTH = 20_000;
 const SAMPLE_ROW_COUNT = 30;
@@ -36,7 +42,7 @@ function scoreHeader(row: CsvRow): number {
     (label) => resolveEntryColumn(label).field ?? resolveSubscriptionColumn(label).field ?? [],
   );
   const isHeader =
-    fields.includes("password") || fields.includes("amount") || fields.length * 2 >= labels.length;
+    fields.includes("password") || fields.includes("amount") || fields.length * 2 > labels.length;
   return isHeader && fields.length >= 2 ? fields.length : 0;
 }
 
@@ -63,12 +69,18 @@ function parseSampleRows(text: string, delimiter: string): CsvRow[] {
 }
 
 /** Chooses the delimiter that gives the best header or, without a header, the most cells. */
-function detectLayout(text: string, delimiters: string[]): { delimiter: string; headerRow?: CsvRow } {
+function detectLayout(text: string, delimiters: string[]): CsvLayout {
   const layouts = delimiters.map((delimiter) => {
     const rows = parseSampleRows(text, delimiter);
     const headerRow = findHeaderRow(rows);
     const cellCount = rows.reduce((count, row) => count + row.cells.length, 0);
-    return { delimiter, headerRow, cellCount, score: headerRow ? scoreHeader(headerRow) : 0 };
+    return {
+      delimiter,
+      headerRow,
+      sampleRows: rows,
+      cellCount,
+      score: headerRow ? scoreHeader(headerRow) : 0,
+    };
   });
   return layouts.reduce((best, layout) =>
     (layout.score - best.score || layout.cellCount - best.cellCount) > 0 ? layout : best,
@@ -80,13 +92,39 @@ function convertKeePassEscapes(text: string): string {
   return text.replace(/\\["\\]/g, (escape) => (escape === '\\"' ? '""' : "\\"));
 }
 
+/** The data must have the spaces too, because otherwise a leading space belongs to a password. */
+function hasSpacedDelimiters(sampleRows: CsvRow[], headerRow: CsvRow): boolean {
+  const isSpaced = (cell: string): boolean => cell.startsWith(" ");
+  const values = sampleRows
+    .filter((row) => row.rowNumber > headerRow.rowNumber)
+    .flatMap((row) => listFilledCells(row).slice(1));
+  return (
+    listFilledCells(headerRow).slice(1).every(isSpaced) && values.filter(isSpaced).length * 2 > values.length
+  );
+}
+
+/** Removes one space after each `delimiter`. The pattern consumes quoted cells, which leaves them unchanged. */
+function removeDelimiterSpaces(text: string, delimiter: string): string {
+  return text.replace(new RegExp(`(?:([${delimiter}]) ?|^)("[^"]*(?:""[^"]*)*")?`, "gm"), "$1$2");
+}
+
+/** Converts the dialect of `text` to RFC 4180. */
+function normalizeCsvText(text: string, { delimiter, headerRow, sampleRows }: CsvLayout): string {
+  if (!headerRow) return text;
+  const escapedText = hasLabels(headerRow.cells, KEEPASS_LABELS) ? convertKeePassEscapes(text) : text;
+  return hasSpacedDelimiters(sampleRows, headerRow)
+    ? removeDelimiterSpaces(escapedText, delimiter)
+    : escapedText;
+}
+
 export async function parseCsvTable(fileText: string, reportProgress: ReportProgress): Promise<CsvTable> {
   // Excel's `sep=` line is blanked, not removed, so that row numbers match the file.
-  const [separatorLine = "", declaredDelimiter] = /^"?sep=([^\r\n"]).*/i.exec(fileText) ?? [];
+  const [separatorLine = "", declaredDelimiter] = /^"?sep=([,;\t|]).*/i.exec(fileText) ?? [];
   const text = fileText.slice(separatorLine.length);
-  const { delimiter, headerRow } = detectLayout(text, declaredDelimiter ? [declaredDelimiter] : DELIMITERS);
+  const layout = detectLayout(text, declaredDelimiter ? [declaredDelimiter] : DELIMITERS);
+  const { delimiter, headerRow } = layout;
   const header = headerRow?.cells ?? [];
-  const csvText = hasLabels(header, KEEPASS_LABELS) ? convertKeePassEscapes(text) : text;
+  const csvText = normalizeCsvText(text, layout);
 
   // Concatenated exports repeat their header.
   const isDataRow = ({ rowNumber, cells }: CsvRow): boolean =>

@@ -20,12 +20,15 @@ const SECRET_FIELDS = new Set<EntryField | null>([
   "securityCode",
   "documentNumber",
 ]);
+const UUID_PATTERN = /^\{?[\da-f-]{32,36}\}?$/i;
 const SECRET_LABEL_PATTERN = /pass|pwd|pin\b|secret|key|token|recovery|hidden|answer|iban|account.?number/i;
 
 /** The host of a site or the package of an app. Other text is returned unchanged. */
 export function getSiteName(url: string): string {
   const site = parseSiteUrl(url);
-  return site ? getDisplayHost(site) : (parseAppUrl(url)?.packageName ?? url);
+  // A single word, as in a "Site" column of names, keeps its capitals.
+  if (site && /[.:]/.test(url)) return getDisplayHost(site);
+  return parseAppUrl(url)?.packageName ?? url;
 }
 
 function parseTotpParameters(text: string): TotpParameters | null {
@@ -58,7 +61,8 @@ function listCustomFields(pool: EntryCellPool, usedValues: string[]): CustomFiel
   return pool
     .listRemainingCells()
     .filter(({ column: { field }, value }) => {
-      if (field === "metadata" || isBlank(value)) return false;
+      if (field === "metadata" || isBlank(value) || value === "[]") return false;
+      if (field === "identifier" && UUID_PATTERN.test(value)) return false;
       if (field === "flag" || field === "deleted") return parseBoolean(value) !== false;
       return field === null || !usedValues.includes(value);
     })

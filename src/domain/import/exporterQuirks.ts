@@ -121,6 +121,7 @@ const ROBOFORM_QUIRK: ExporterQuirk = {
 
 /** The credentials are `label:value` lines in `SecretData`. */
 const ZOHO_QUIRK: ExporterQuirk = {
+  fieldOverrides: { classification: "metadata" },
   rewriteCells: (cells) =>
     cells.flatMap((cell) =>
       normalizeLabel(cell.column.label) === "secretdata"

@@ -26,6 +26,7 @@ export class FileRejectedError extends Error {
 const MALFORMED_REASONS = [
   "unclosedQuote",
   "tooManyCells",
+  "rowTooLarge",
   "missingName",
   "missingAmount",
   "invalidAmount",
@@ -33,7 +34,7 @@ const MALFORMED_REASONS = [
   "invalidCycle",
   "invalidDate",
 ] as const;
-export type SkipReason = (typeof MALFORMED_REASONS)[number] | "deleted" | "notAnEntry";
+export type SkipReason = (typeof MALFORMED_REASONS)[number] | "deleted" | "notAnEntry" | "total";
 
 /** `rowNumber` counts from 1 as a spreadsheet does, including the header and blank rows. */
 export interface SkippedRow {
@@ -83,3 +84,17 @@ export interface SubscriptionRow extends RowBase {
 
 export type ImportRow = EntryRow | SubscriptionRow;
 export type RowResult = ImportRow | SkippedRow;
+
+/** Leaves room for a record's other fields below the server's limit of 256 KiB. */
+const MAX_ROW_BYTE_COUNT = 180_000;
+const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
+
+/** An item that is too large to sync is reported instead of imported. */
+export function skipOversizedRow(result: RowResult): RowResult {
+  if ("reason" in result) return result;
+  const json = JSON.stringify(result.values);
+  const isOversized =
+    json.length * MAX_UTF8_BYTES_PER_CODE_UNIT > MAX_ROW_BYTE_COUNT &&
+    new TextEncoder().encode(json).length > MAX_ROW_BYTE_COUNT;
+  return isOversized ? { rowNumber: result.rowNumber, reason: "rowTooLarge" } : result;
+}

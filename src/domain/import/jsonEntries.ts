@@ -9,7 +9,7 @@ import {
 } from "./columns";
 import { createFieldCell } from "./embeddedCells";
 import { createEntryRow } from "./entryRow";
-import { FileRejectedError, MAX_IMPORT_ROW_COUNT, type RowResult } from "./importResult";
+import { FileRejectedError, MAX_IMPORT_ROW_COUNT, type RowResult, skipOversizedRow } from "./importResult";
 import { formatJsonValue, isJsonObject, type JsonObject, listJsonObjects } from "./jsonValue";
 
 const BITWARDEN_TYPES: Record<number, string> = {
@@ -20,7 +20,7 @@ const BITWARDEN_TYPES: Record<number, string> = {
   5: "note",
 };
 /** Keys that are read separately, or that hold nothing that the user entered. */
-const OMITTED_KEYS = new Set(["type", "secureNote", "fido2Credentials"]);
+const OMITTED_KEYS = new Set(["id", "type", "secureNote", "fido2Credentials"]);
 const MAX_NESTING_DEPTH = 8;
 
 type ResolveColumn = (label: string) => Column<EntryField>;
@@ -70,7 +70,7 @@ export function readJsonEntries(content: unknown, reportProgress: ReportProgress
   function readItem(item: unknown, index: number): RowResult {
     const rowNumber = index + 1;
     if (!isJsonObject(item)) return { rowNumber, reason: "notAnEntry" };
-    const type = typeof item.type === "number" ? BITWARDEN_TYPES[item.type] : item.type;
+    const type = BITWARDEN_TYPES[Number(item.type)] ?? item.type;
     const folderCell = folderCells.get(
       item.folderId ?? (Array.isArray(item.collectionIds) ? item.collectionIds[0] : null),
     );
@@ -80,7 +80,7 @@ export function readJsonEntries(content: unknown, reportProgress: ReportProgress
       ...flattenValue("", renameHonorific(item), 0, resolveColumn),
     ]);
     if ("warnings" in row && hasPasskey(item)) row.warnings.push("passkey");
-    return row;
+    return skipOversizedRow(row);
   }
 
   return mapInBatches(content.items, readItem, reportProgress);

@@ -45,7 +45,7 @@ function readLabelPairs(values: string[]): EntryCell[] {
     const label = markedLabel.replace(/^\*/, "");
     const isHidden = label !== markedLabel || undefined;
     const column = resolveEntryColumn(label);
-    // The user chose these labels, so "ID" is not the exporter's bookkeeping.
+    // The user chose these labels, so "Scope" is not the exporter's bookkeeping.
     cells.push(
       column.field === "metadata" ? createCustomCell(label, value, isHidden) : { column, value, isHidden },
     );

@@ -18,6 +18,7 @@ import {
   type RejectionReason,
   type RowResult,
   type SkippedRow,
+  skipOversizedRow,
 } from "./importResult";
 import { readJsonEntries } from "./jsonEntries";
 import { parseJson } from "./jsonValue";
@@ -82,7 +83,7 @@ function readCsvRow(row: CsvRow, readRow: RowReader): RowResult | null {
   if (row.hasUnclosedQuote) return { rowNumber: row.rowNumber, reason: "unclosedQuote" };
   const result = readRow(row);
   if (row.mayBeSeveralRows && result && "warnings" in result) result.warnings.push("mergedRows");
-  return result;
+  return result && skipOversizedRow(result);
 }
 
 async function parseText(text: string, options: ImportOptions): Promise<ParseResult> {

@@ -1,3 +1,4 @@
+import { foldText } from "../foldText";
 import { isIsoDate } from "../isoDate";
 import { parseAmount } from "../subscriptions/amount";
 import { type CurrencyCode, getFractionDigitCount } from "../subscriptions/currency";
@@ -12,6 +13,9 @@ import { isJsonObject, parseJsonArray } from "./jsonValue";
 import { type DecimalSeparator, parseCurrency, parseCycle, type PriceReading, readPrice } from "./priceText";
 
 export const DATE_FIELDS = ["startDate", "nextRenewal", "trialEndDate", "endDate"] as const;
+
+const TOTAL_NAME_PATTERN =
+  /^(?:(?:grand |sub|monthly |yearly )?totals?|sum|summe|gesamt|totale|totaal|summa|suma|razem|toplam|jumlah|合計|合计):?$/;
 
 /** What the file as a whole, or the user, says about how to read each row. */
 export interface SubscriptionConventions {
@@ -66,13 +70,20 @@ export function createSubscriptionRow(
   const name = pool.takeValue("name").trim();
   if (!name) return { rowNumber, reason: "missingName" };
 
-  if (!pool.peekValue("amount")) return { rowNumber, reason: "missingAmount" };
-  const price = pool.takeParsedValue("amount", readPrice);
-  if (!price) return skipRow("invalidAmount", pool.peekValue("amount"));
+  const isTotalRow = TOTAL_NAME_PATTERN.test(foldText(name)) && !pool.hasAnyField(["cycle", ...DATE_FIELDS]);
+  if (isTotalRow) return { rowNumber, reason: "total" };
+
+  const amountText = pool.takeValue("amount");
+  if (!amountText) return { rowNumber, reason: "missingAmount" };
+  const price = readPrice(amountText);
+  if (!price) return skipRow("invalidAmount", amountText);
 
   const currencyText = pool.takeValue("currency") || price.currencyText || defaultCurrency;
   const currency = parseCurrency(currencyText, defaultCurrency);
   if (!currency) return skipRow("invalidCurrency", currencyText);
+  // Any other text around the digits, as in "#DIV/0!", means that they are not the price.
+  if (price.currencyText && !parseCurrency(price.currencyText, currency))
+    return skipRow("invalidAmount", amountText);
 
   const cycleText = pool.takeValue("cycle") || price.cycleText || defaultCycle;
   const cycle = cycleText ? parseCycle(cycleText) : "monthly";
