@@ -1,4 +1,4 @@
-import type { ApiSchemas } from "@/sync/apiClient";
+import type { ApiSchemas } from "../../src/sync/apiClient";
 
 interface StoredRecord extends Required<ApiSchemas["RecordWrite"]> {
   cursor: number;

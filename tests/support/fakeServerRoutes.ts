@@ -2,9 +2,8 @@ import { createHash } from "node:crypto";
 
 import { http, HttpResponse, type HttpResponseResolver } from "msw";
 
-import type { paths } from "@/sync/api.generated";
-import type { ApiSchemas } from "@/sync/apiClient";
-
+import type { paths } from "../../src/sync/api.generated";
+import type { ApiSchemas } from "../../src/sync/apiClient";
 import { addDevice, readRecordPage, type ServerVault, storeRecord } from "./fakeServerData";
 
 export const API_URL = "https://sync.keydue.test";

@@ -10,6 +10,7 @@ import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { useCopySecret } from "@/hooks/useCopySecret";
 import { Button } from "@/ui/Button";
 import { PaddedCard } from "@/ui/Card";
+import { Paragraph } from "@/ui/Paragraph";
 import { SecretText } from "@/ui/SecretText";
 import { Text } from "@/ui/Text";
 import { useToast } from "@/ui/toast";
@@ -39,7 +40,7 @@ export function RecoveryKeyDisplay({ keyText }: { keyText: string }): ReactNode 
 
   return (
     <>
-      <Text color="bodyText">{t("recovery.display.instructions")}</Text>
+      <Paragraph>{t("recovery.display.instructions")}</Paragraph>
       <PaddedCard>
         <View accessible aria-label={spelledKey} style={styles.grid}>
           {groups.map((group, index) => (
@@ -49,7 +50,9 @@ export function RecoveryKeyDisplay({ keyText }: { keyText: string }): ReactNode 
           ))}
         </View>
       </PaddedCard>
-      <Text variant="secondary">{t("recovery.display.warning")}</Text>
+      <Text variant="secondary" style={styles.footnote}>
+        {t("recovery.display.warning")}
+      </Text>
       <View style={styles.buttons}>
         <Button
           variant="secondary"
@@ -77,5 +80,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     paddingHorizontal: SPACING.xs,
   },
+  footnote: { paddingHorizontal: SPACING.xs },
   buttons: { gap: SPACING.sm },
 });

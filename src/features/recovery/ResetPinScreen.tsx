@@ -6,8 +6,8 @@ import { RecoveryKeyField } from "@/components/RecoveryKeyField";
 import { useStores } from "@/hooks/appContext";
 import type { ScreenProps } from "@/routes";
 import { Button } from "@/ui/Button";
+import { Paragraph } from "@/ui/Paragraph";
 import { ScreenLayout } from "@/ui/ScreenLayout";
-import { Text } from "@/ui/Text";
 import { useToast } from "@/ui/toast";
 
 import { useRecoveryKeyCheck } from "./useRecoveryKeyCheck";
@@ -37,7 +37,7 @@ export function ResetPinScreen({ navigation }: ScreenProps<"ResetPinWithRecovery
       onBack={() => navigation.goBack()}
       footer={<Button label={t("common.continue")} isLoading={isChecking} onPress={checkKey} />}
     >
-      <Text color="bodyText">{t("recovery.reset.instructions")}</Text>
+      <Paragraph>{t("recovery.reset.instructions")}</Paragraph>
       <RecoveryKeyField {...fieldProps} />
     </ScreenLayout>
   );

@@ -11,8 +11,8 @@ import { type PairingInput, parsePairingCode, parsePasscode } from "@/sync/pairi
 import { Banner } from "@/ui/Banner";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
+import { Paragraph } from "@/ui/Paragraph";
 import { ScreenLayout } from "@/ui/ScreenLayout";
-import { Text } from "@/ui/Text";
 import { TextField } from "@/ui/TextField";
 
 import { PairingScanSheet } from "./PairingScanSheet";
@@ -64,7 +64,7 @@ export function JoinVaultScreen({ navigation }: ScreenProps<"JoinVault">): React
           }}
         />
       )}
-      <Text color="bodyText">{t("sync.join.instructions")}</Text>
+      <Paragraph>{t("sync.join.instructions")}</Paragraph>
       <Button
         variant="secondary"
         icon={ScanQrCodeIcon}

@@ -9,6 +9,7 @@ import { useFormatLocale } from "@/hooks/useDateFormat";
 import type { PairingOffer } from "@/sync/pairingOffer";
 import { Button } from "@/ui/Button";
 import { PaddedCard } from "@/ui/Card";
+import { Paragraph } from "@/ui/Paragraph";
 import { SecretText } from "@/ui/SecretText";
 import { Text } from "@/ui/Text";
 import { PAGE_COLORS, RADIUS, SPACING } from "@/ui/tokens";
@@ -25,7 +26,7 @@ export function PairingCodeCard({ offer }: { offer: PairingOffer }): ReactNode {
 
   return (
     <>
-      <Text color="bodyText">{t("sync.addPhone.instructions")}</Text>
+      <Paragraph>{t("sync.addPhone.instructions")}</Paragraph>
       <PaddedCard>
         <View accessible role="img" aria-label={t("sync.addPhone.qrCode")} style={styles.qrCode}>
           <QRCode value={offer.code} size={QR_CODE_SIZE} />
@@ -41,7 +42,9 @@ export function PairingCodeCard({ offer }: { offer: PairingOffer }): ReactNode {
           onPress={() => copySecret(t("sync.join.code"), offer.code)}
         />
       </PaddedCard>
-      <Text variant="secondary">{t("sync.addPhone.validity", { time })}</Text>
+      <Text variant="secondary" style={styles.footnote}>
+        {t("sync.addPhone.validity", { time })}
+      </Text>
     </>
   );
 }
@@ -54,5 +57,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.tile,
     backgroundColor: PAGE_COLORS.light.card,
   },
+  footnote: { paddingHorizontal: SPACING.xs },
   passcode: { alignItems: "center", marginBottom: SPACING.xs },
 });

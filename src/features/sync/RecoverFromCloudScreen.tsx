@@ -8,8 +8,8 @@ import type { ScreenProps } from "@/routes";
 import { parseRecoveryKey } from "@/sync/recoveryKey";
 import { Banner } from "@/ui/Banner";
 import { Button } from "@/ui/Button";
+import { Paragraph } from "@/ui/Paragraph";
 import { ScreenLayout } from "@/ui/ScreenLayout";
-import { Text } from "@/ui/Text";
 import { useToast } from "@/ui/toast";
 
 import { useEnrollment } from "./useEnrollment";
@@ -51,7 +51,7 @@ export function RecoverFromCloudScreen({ navigation }: ScreenProps<"RecoverFromC
         </>
       }
     >
-      <Text color="bodyText">{t("sync.restore.instructions")}</Text>
+      <Paragraph>{t("sync.restore.instructions")}</Paragraph>
       <RecoveryKeyField
         value={text}
         error={isMistyped ? "mistyped" : null}
