@@ -1,16 +1,14 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { useStores } from "@/hooks/appContext";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
+import { Paragraph } from "@/ui/Paragraph";
 import { Sheet } from "@/ui/Sheet";
 import { SwitchRow } from "@/ui/SwitchRow";
-import { Text } from "@/ui/Text";
 import { useToast } from "@/ui/toast";
-import { SPACING } from "@/ui/tokens";
 
 /** The switch makes erasing take two distinct taps, since the lock screen offers it without a PIN. */
 export function EraseVaultSheet({ onClose }: { onClose: () => void }): ReactNode {
@@ -22,9 +20,7 @@ export function EraseVaultSheet({ onClose }: { onClose: () => void }): ReactNode
 
   return (
     <Sheet title={t("lock.erase.title")} onClose={onClose}>
-      <Text color="bodyText" style={styles.message}>
-        {t("lock.erase.message")}
-      </Text>
+      <Paragraph>{t("lock.erase.message")}</Paragraph>
       <Card>
         <SwitchRow title={t("lock.erase.acknowledge")} value={isAcknowledged} onChange={setIsAcknowledged} />
       </Card>
@@ -39,5 +35,3 @@ export function EraseVaultSheet({ onClose }: { onClose: () => void }): ReactNode
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ message: { paddingHorizontal: SPACING.xs } });

@@ -6,7 +6,7 @@ import { foldText } from "./foldText";
 export type CategoryFormValues = Pick<Category, "name" | "color">;
 export type CategoryNameError = "required" | "tooLong" | "duplicate";
 
-function isNameTaken(name: string, categories: Category[]): boolean {
+export function isCategoryNameTaken(name: string, categories: Category[]): boolean {
   return categories.some((category) => foldText(category.name) === foldText(name));
 }
 
@@ -17,17 +17,7 @@ export function createCategorySchema(otherCategories: Category[]): ObjectSchema<
       .trim()
       .required("required")
       .max(MAX_CATEGORY_NAME_LENGTH, "tooLong")
-      .test("unique", "duplicate", (name) => !isNameTaken(name, otherCategories)),
+      .test("unique", "duplicate", (name) => !isCategoryNameTaken(name, otherCategories)),
     color: string().required(),
   });
-}
-
-/** Returns `name`, with a number appended if one of `otherCategories` has it. */
-export function findUniqueCategoryName(name: string, otherCategories: Category[]): string {
-  let uniqueName = name;
-  for (let number = 2; isNameTaken(uniqueName, otherCategories); number += 1) {
-    const suffix = ` ${number}`;
-    uniqueName = name.slice(0, MAX_CATEGORY_NAME_LENGTH - suffix.length) + suffix;
-  }
-  return uniqueName;
 }

@@ -1,5 +1,8 @@
 import { millisecondsInDay } from "date-fns/constants";
 
+import type { Category } from "./category";
+import { isCategoryNameTaken } from "./categoryName";
+import type { Item } from "./item";
 import type { ItemBase } from "./itemBase";
 
 const RETENTION_DAY_COUNT = 30;
@@ -33,4 +36,17 @@ export function updateFirstSeenTimes(
 export function countRemainingDays(item: ItemBase, times: FirstSeenTimes, now: number): number {
   const elapsedMs = Math.max(0, now - getFirstSeenTime(item, times, now));
   return Math.max(0, RETENTION_DAY_COUNT - Math.floor(elapsedMs / millisecondsInDay));
+}
+
+function isDuplicateCategory(item: Item, categories: Category[]): boolean {
+  if (item.kind !== "category") return false;
+  const categoriesOfKind = categories.filter(({ itemKind }) => itemKind === item.itemKind);
+  return isCategoryNameTaken(item.name, categoriesOfKind);
+}
+
+/** Last deleted first. It omits a category whose name is in use, as sync leaves one when it merges two. */
+export function listRestorableItems(trashedItems: Item[], categories: Category[]): Item[] {
+  return trashedItems
+    .filter((item) => !isDuplicateCategory(item, categories))
+    .sort((first, second) => (second.deletedAt ?? 0) - (first.deletedAt ?? 0));
 }

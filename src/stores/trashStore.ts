@@ -1,7 +1,6 @@
 import { dequal } from "dequal/lite";
 import { createStore } from "zustand/vanilla";
 
-import { findUniqueCategoryName } from "@/domain/categoryName";
 import type { Item } from "@/domain/item";
 import { countRemainingDays, type FirstSeenTimes, updateFirstSeenTimes } from "@/domain/trash";
 import type { VaultTransaction } from "@/storage/vaultTransaction";
@@ -18,8 +17,6 @@ interface TrashState {
 }
 
 export interface TrashStore extends ReadonlyStore<TrashState> {
-  /** Never limited by the plan. A category whose name is in use again gets a number. */
-  restoreItem: (item: Item) => Promise<void>;
   /** Deletes trashed `items` permanently, with their history. */
   deleteItems: (items: Item[]) => Promise<void>;
 }
@@ -95,16 +92,9 @@ export function createTrashStore({ session, vault }: CoreStores, sync: SyncStore
     };
   });
 
-  function restoreItem(item: Item): Promise<void> {
-    if (item.kind !== "category") return vault.restoreFromTrash([item.id]);
-    const otherCategories = vault.getState().categories.filter(({ itemKind }) => itemKind === item.itemKind);
-    const name = findUniqueCategoryName(item.name, otherCategories);
-    return vault.updateItems([item.id], { deletedAt: null, name });
-  }
-
   async function deleteItems(items: Item[]): Promise<void> {
     await session.getVault().runTransaction((transaction) => deleteUnchangedItems(transaction, items));
   }
 
-  return { ...store, restoreItem, deleteItems };
+  return { ...store, deleteItems };
 }

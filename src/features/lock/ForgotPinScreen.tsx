@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/routes";
-import { Banner } from "@/ui/Banner";
+import { Paragraph } from "@/ui/Paragraph";
 import { ScreenLayout } from "@/ui/ScreenLayout";
 
 import { RecoveryOptions } from "./RecoveryOptions";
@@ -11,7 +11,7 @@ export function ForgotPinScreen({ navigation }: ScreenProps<"ForgotPin">): React
   const { t } = useTranslation();
   return (
     <ScreenLayout title={t("lock.forgot.title")} onBack={() => navigation.goBack()}>
-      <Banner message={t("lock.forgot.message")} />
+      <Paragraph>{t("lock.forgot.message")}</Paragraph>
       <RecoveryOptions />
     </ScreenLayout>
   );

@@ -13,6 +13,7 @@ import { useStore } from "zustand";
 import { countDaysBetween, getLocalDate } from "@/domain/subscriptions/calendarDate";
 import { useStores } from "@/hooks/appContext";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useRestorableItems } from "@/hooks/useRestorableItems";
 import { useToday } from "@/hooks/useToday";
 import { Badge } from "@/ui/Badge";
 import { Section } from "@/ui/Section";
@@ -31,10 +32,10 @@ function useBackupAgeLabel(): string {
 export function DataSections(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { entitlement, sync, vault } = useStores();
+  const { entitlement, sync } = useStores();
   const isPremium = useStore(entitlement, (state) => state.tier === "premium");
   const syncStatus = useStore(sync, (state) => (state.isPaused ? "paused" : state.status));
-  const trashedItemCount = useStore(vault, (state) => state.trashedItems.length);
+  const trashedItemCount = useRestorableItems().length;
   const backupAgeLabel = useBackupAgeLabel();
   const syncLabel = t(`settings.sync.${syncStatus}`);
 
@@ -43,7 +44,7 @@ export function DataSections(): ReactNode {
       <Section label={t("settings.sections.data")}>
         <LinkRow
           icon={CloudIcon}
-          title={t("settings.sync.title")}
+          title={t("sync.title")}
           value={syncStatus === "error" ? <Badge tone="danger" label={syncLabel} /> : syncLabel}
           onPress={() => navigation.navigate("Sync")}
         />

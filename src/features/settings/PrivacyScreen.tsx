@@ -13,9 +13,9 @@ import { useStore } from "zustand";
 import { useStores } from "@/hooks/appContext";
 import type { ScreenProps } from "@/routes";
 import { Badge } from "@/ui/Badge";
-import { Banner } from "@/ui/Banner";
 import { Card } from "@/ui/Card";
 import { ListRow } from "@/ui/ListRow";
+import { Paragraph } from "@/ui/Paragraph";
 import { ScreenLayout } from "@/ui/ScreenLayout";
 import { Text } from "@/ui/Text";
 import { SPACING } from "@/ui/tokens";
@@ -40,7 +40,7 @@ export function PrivacyScreen({ navigation }: ScreenProps<"Privacy">): ReactNode
 
   return (
     <ScreenLayout title={t("settings.privacy.title")} onBack={() => navigation.goBack()}>
-      <Banner message={t("settings.privacy.summary")} />
+      <Paragraph>{t("settings.privacy.summary")}</Paragraph>
       {requestKinds.map(({ name, icon, isEnabled }) => (
         <Card key={name}>
           <ListRow

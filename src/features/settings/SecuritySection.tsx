@@ -24,7 +24,8 @@ const AUTO_LOCK_DELAYS_IN_MINUTES = [0, 1, 5, 15];
 export function SecuritySection(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { recovery, session } = useStores();
+  const { autofill, recovery, session } = useStores();
+  const autofillStatus = useStore(autofill, (state) => state.status);
   const autoLockSec = useStore(session, (state) => state.autoLockSec);
   const hasRecoveryKey = useStore(recovery, (state) => state.hasRecoveryKey);
   const [setAutoLockSec] = useAsyncAction(session.setAutoLockSec);
@@ -55,7 +56,8 @@ export function SecuritySection(): ReactNode {
       />
       <LinkRow
         icon={AutofillIcon}
-        title={t("settings.autofill")}
+        title={t("autofill.setup.title")}
+        value={autofillStatus && t(autofillStatus.isEnabled ? "common.on" : "common.off")}
         onPress={() => navigation.navigate("AutofillSetup")}
       />
       <ListRow

@@ -7,6 +7,7 @@ import { getItemName, type Item } from "@/domain/item";
 import { countRemainingDays } from "@/domain/trash";
 import { useStores } from "@/hooks/appContext";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
+import { useRestorableItems } from "@/hooks/useRestorableItems";
 import type { ScreenProps } from "@/routes";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
@@ -42,14 +43,13 @@ export function TrashScreen({ navigation }: ScreenProps<"Trash">): ReactNode {
   const { t } = useTranslation();
   const { trash, vault } = useStores();
   const { showToast } = useToast();
-  const trashedItems = useStore(vault, (state) => state.trashedItems);
+  const items = useRestorableItems();
   const firstSeenTimes = useStore(trash, (state) => state.firstSeenTimes);
   const [now] = useState(Date.now);
   const [itemsToDelete, setItemsToDelete] = useState<Item[] | null>(null);
-  const items = [...trashedItems].sort((first, second) => (second.deletedAt ?? 0) - (first.deletedAt ?? 0));
 
   const [restoreItem] = useAsyncAction(async (item: Item) => {
-    await trash.restoreItem(item);
+    await vault.restoreFromTrash([item.id]);
     showToast(t("trash.restored", { name: getItemName(item) }));
   });
 
@@ -59,14 +59,9 @@ export function TrashScreen({ navigation }: ScreenProps<"Trash">): ReactNode {
         title={t("trash.title")}
         subtitle={t("trash.subtitle")}
         onBack={() => navigation.goBack()}
-        actions={
+        footer={
           items.length > 0 && (
-            <Button
-              isCompact
-              variant="danger"
-              label={t("trash.emptyTrash")}
-              onPress={() => setItemsToDelete(items)}
-            />
+            <Button variant="danger" label={t("trash.emptyTrash")} onPress={() => setItemsToDelete(items)} />
           )
         }
         listHeader={
