@@ -1,7 +1,7 @@
 import { expect, type Page, test } from "@playwright/test";
 
 import { captureScreen } from "../support/captureScreen";
-import { clickButton, fillInput, openPreview, openTab, runDevControl } from "../support/preview";
+import { clickButton, fillInput, openPreview, openRoute, openTab, runDevControl } from "../support/preview";
 
 async function openSettings(page: Page, controlName = "Vault: add sample items") {
   await openPreview(page);
@@ -66,16 +66,17 @@ test("categories", async ({ page }) => {
 
 test("history", async ({ page }) => {
   await openSettings(page);
-  await page.evaluate(async () => {
-    const { routeRequests, vault } = globalThis.keydue.stores;
+  const editedItemId = await page.evaluate(async () => {
+    const { vault } = globalThis.keydue.stores;
     const itemId = vault.getState().entries.find((entry) => entry.title === "GitHub").id;
     await vault.updateItems([itemId], { password: "Vq8!mZ2#tLw9-cR4" });
     await vault.moveToTrash([itemId]);
     await vault.restoreFromTrash([itemId]);
     await vault.updateItems([itemId], { username: "alexm", urls: [], customFields: [], favorite: false });
     await vault.updateItems([itemId], { notes: "Work account" });
-    routeRequests.requestRoute({ name: "History", params: { itemId } });
+    return itemId;
   });
+  await openRoute(page, "History", { itemId: editedItemId });
   await expect(page.getByText("Changed: Password")).toBeVisible();
   await captureScreen(page, "history");
   await clickButton(page, /^Created/);
