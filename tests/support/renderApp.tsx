@@ -13,6 +13,8 @@ const FAKE_VIEWS = { DatePicker: FakeDatePicker, QrScanner: FakeQrScanner };
 async function renderStartedApp<StartedApp extends Parameters<typeof App>[0]>(app: StartedApp) {
   render(<App {...app} />);
   await act(async () => {});
+  // FlashList sets state in the frame after it mounts.
+  await act(() => new Promise(requestAnimationFrame));
   return app;
 }
 
