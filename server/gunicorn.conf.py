@@ -10,7 +10,9 @@ bind = f"127.0.0.1:{os.environ.get('PORT') or 5050}"
 # A sync or gthread worker would be held by each open WebSocket.
 worker_class = "gevent"
 worker_connections = 10_000
+# Longer than the proxy's idle timeout, so that the proxy closes a connection first.
 keepalive = 75
+control_socket_disable = True
 
 
 def on_starting(arbiter: Arbiter) -> None:

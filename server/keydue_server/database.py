@@ -12,6 +12,7 @@ from keydue_server.models import Base
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 CONNECT_TIMEOUT_SECONDS = 5
+CONNECTION_LIFETIME_SECONDS = 240
 POOL_TIMEOUT_SECONDS = 10
 # A lost connection, a lock timeout or an exhausted pool: the request can be retried.
 UNAVAILABLE_ERRORS = (exc.OperationalError, exc.TimeoutError)
@@ -27,7 +28,9 @@ def init_database(app: Flask, settings: Settings) -> None:
         "isolation_level": "READ COMMITTED",
         # Keeps ciphertext and token hashes out of exception messages, and so out of logs.
         "hide_parameters": True,
-        "pool_pre_ping": True,
+        # Instead of a ping per checkout. After a MySQL restart one request gets 503 and the
+        # pool reconnects.
+        "pool_recycle": CONNECTION_LIFETIME_SECONDS,
         "pool_size": settings.database_pool_size,
         "max_overflow": 0,
         "pool_timeout": POOL_TIMEOUT_SECONDS,

@@ -54,16 +54,16 @@ def _replace_socket(sync_token: object, socket_id: str) -> None:
     disconnect_sockets([previous_socket_id])
 
 
-def notify_other_devices(caller: AuthenticatedDevice) -> None:
-    """Emit CHANGED_EVENT to the vault's devices except `caller`. Call it after the commit."""
-    with db.engine.connect() as connection:
-        socket_ids = connection.scalars(
-            select(Device.socket_id).where(
-                Device.vault_id == caller.vault_id,
-                Device.id != caller.id,
-                Device.socket_id.is_not(None),
-            )
-        ).all()
+def commit_and_notify(caller: AuthenticatedDevice) -> None:
+    """Commit the session, then emit CHANGED_EVENT to the vault's devices except `caller`."""
+    socket_ids = db.session.scalars(
+        select(Device.socket_id).where(
+            Device.vault_id == caller.vault_id,
+            Device.id != caller.id,
+            Device.socket_id.is_not(None),
+        )
+    ).all()
+    db.session.commit()
     for socket_id in socket_ids:
         socketio.emit(CHANGED_EVENT, to=socket_id)
 

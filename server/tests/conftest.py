@@ -1,39 +1,40 @@
+from functools import cache
+
 import pytest
 import time_machine
 
 from dev.databases import create_temporary_database, migrate_database
+from keydue_server.api.rate_limits import limiter
 from keydue_server.app import create_app
 from keydue_server.config import Settings
-from keydue_server.database import db
 from tests.support.database import delete_all_rows
 from tests.support.devices import pair_device, register_device
 from tests.support.values import NOW
 
 
+@pytest.fixture(scope="session", autouse=True)
+def clear_settings_environment():
+    with pytest.MonkeyPatch.context() as monkeypatch:
+        for name in Settings.model_fields.keys() - {"database_url"}:
+            monkeypatch.delenv(name.upper(), raising=False)
+        yield
+
+
 @pytest.fixture(scope="session")
 def database_url():
     with create_temporary_database("keydue_test") as url:
-        app = create_app(Settings(database_url=url, redis_url=None))
-        migrate_database(app)
-        dispose_engine(app)
+        migrate_database(get_app(Settings(database_url=url)))
         yield url
-
-
-@pytest.fixture(autouse=True)
-def clear_settings_environment(monkeypatch):
-    for name in Settings.model_fields.keys() - {"database_url"}:
-        monkeypatch.delenv(name.upper(), raising=False)
 
 
 @pytest.fixture
 def app(request, database_url):
     """An application on empty tables. `@pytest.mark.settings(...)` overrides its settings."""
     marker = request.node.get_closest_marker("settings")
-    app = create_app(Settings(database_url=database_url, **(marker.kwargs if marker else {})))
-    app.extensions["mail"].suppress = True
+    app = get_app(Settings(database_url=database_url, **(marker.kwargs if marker else {})))
     yield app
+    limiter.reset()
     delete_all_rows(app)
-    dispose_engine(app)
 
 
 @pytest.fixture
@@ -69,6 +70,8 @@ def clock():
         yield frozen_clock
 
 
-def dispose_engine(app):
-    with app.app_context():
-        db.engine.dispose()
+@cache
+def get_app(settings):
+    app = create_app(settings)
+    app.extensions["mail"].suppress = True
+    return app

@@ -54,8 +54,9 @@ def load_stand_in_rates(app):
 @seed(RANDOM_SEED)
 @settings(max_examples=30, deadline=None, database=None, suppress_health_check=list(HealthCheck))
 def test_every_response_is_documented_and_no_server_error(case, app, device):
-    # The previous request may have deleted the vault.
-    device.send_registration()
+    if case.operation.label == "DELETE /vault":
+        # The previous example may have deleted the device.
+        device.send_registration()
 
     response = case.call(app=app, headers={"Authorization": f"Bearer {device.token}"})
 

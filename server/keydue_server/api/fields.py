@@ -1,10 +1,10 @@
 """The base schema and the field types that resources share."""
 
-import base64
 import re
 from typing import Any
 
-from marshmallow import EXCLUDE, Schema, ValidationError, fields, validate
+import pybase64
+from marshmallow import EXCLUDE, Schema, ValidationError, fields
 from pydantic.alias_generators import to_camel
 
 from keydue_server.tokens import TOKEN_PATTERN, decode_token, encode_token
@@ -15,6 +15,34 @@ UUID_JSON_SCHEMA = {"type": "string", "pattern": f"^{UUID_PATTERN.pattern}$"}
 BASE64_PATTERN = r"^(?:[A-Za-z0-9+/]{4})*(?:[A-Za-z0-9+/]{4}|[A-Za-z0-9+/]{3}=|[A-Za-z0-9+/]{2}==)$"
 # JavaScript's Number.MAX_SAFE_INTEGER.
 MAX_SAFE_INTEGER = 2**53 - 1
+
+
+def parse_uuid(value: object) -> str:
+    if not isinstance(value, str) or not UUID_PATTERN.fullmatch(value):
+        raise ValidationError("Not a lower-case UUID.")
+    return value
+
+
+def parse_timestamp(value: object) -> int:
+    # isinstance() would also accept a bool.
+    if type(value) is not int or not 0 <= value <= MAX_SAFE_INTEGER:
+        raise ValidationError(f"Not an integer from 0 to {MAX_SAFE_INTEGER}.")
+    return value
+
+
+def parse_boolean(value: object) -> bool:
+    if not isinstance(value, bool):
+        raise ValidationError("Not a boolean.")
+    return value
+
+
+def parse_base64(value: object) -> bytes:
+    if not isinstance(value, str) or not value:
+        raise ValidationError("Not a non-empty string.")
+    try:
+        return pybase64.b64decode(value, validate=True)
+    except ValueError:
+        raise ValidationError("Not padded base64.") from None
 
 
 class ApiSchema(Schema):
@@ -34,19 +62,26 @@ class Uuid(fields.Field[str]):
         )
 
     def _deserialize(self, value: object, *_args: Any, **_kwargs: Any) -> str:
-        if not isinstance(value, str) or not UUID_PATTERN.fullmatch(value):
-            raise ValidationError("Not a lower-case UUID.")
-        return value
+        return parse_uuid(value)
 
 
-class Timestamp(fields.Integer):
+class Timestamp(fields.Field[int]):
     def __init__(self, description: str = "Epoch milliseconds.") -> None:
-        super().__init__(
-            required=True,
-            strict=True,
-            validate=validate.Range(0, MAX_SAFE_INTEGER),
-            metadata={"description": description},
-        )
+        metadata = {
+            "type": "integer",
+            "minimum": 0,
+            "maximum": MAX_SAFE_INTEGER,
+            "description": description,
+        }
+        super().__init__(required=True, metadata=metadata)
+
+    def _deserialize(self, value: object, *_args: Any, **_kwargs: Any) -> int:
+        return parse_timestamp(value)
+
+
+class StrictBoolean(fields.Boolean):
+    def _deserialize(self, value: object, *_args: Any, **_kwargs: Any) -> bool:
+        return parse_boolean(value)
 
 
 class Token(fields.Field[bytes]):
@@ -82,15 +117,10 @@ class Base64(fields.Field[bytes]):
         self.max_bytes = max_bytes
 
     def _serialize(self, value: bytes | None, *_args: Any, **_kwargs: Any) -> str | None:
-        return None if value is None else base64.b64encode(value).decode()
+        return None if value is None else pybase64.b64encode_as_string(value)
 
     def _deserialize(self, value: object, *_args: Any, **_kwargs: Any) -> bytes:
-        if not isinstance(value, str) or not value:
-            raise ValidationError("Not a non-empty string.")
-        try:
-            decoded = base64.b64decode(value, validate=True)
-        except ValueError:
-            raise ValidationError("Not padded base64.") from None
+        decoded = parse_base64(value)
         if self.max_bytes is not None and len(decoded) > self.max_bytes:
             raise ValidationError(f"Decoded length {len(decoded)} exceeds {self.max_bytes} bytes.")
         return decoded

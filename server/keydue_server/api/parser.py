@@ -8,6 +8,7 @@ import orjson
 from flask import Request
 from marshmallow import Schema, ValidationError
 from webargs.flaskparser import FlaskParser
+from werkzeug.exceptions import RequestEntityTooLarge
 
 from keydue_server.errors import ApiError, ErrorCode
 
@@ -21,8 +22,12 @@ class RequestParser(FlaskParser):
         """Parse with orjson, which rejects deep nesting, NaN and lone surrogates."""
         if not req.is_json:
             raise ApiError(ErrorCode.INVALID_REQUEST, "Content-Type is not application/json")
+        body = req.get_data()
+        # Werkzeug truncates a chunked body at the limit without raising.
+        if req.content_length is None and len(body) == req.max_content_length:
+            raise RequestEntityTooLarge
         try:
-            return orjson.loads(req.get_data())
+            return orjson.loads(body)
         except orjson.JSONDecodeError:
             raise ApiError(ErrorCode.INVALID_REQUEST, "body is not valid JSON") from None
 

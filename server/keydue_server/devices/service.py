@@ -9,7 +9,7 @@ from keydue_server.auth import AuthenticatedDevice
 from keydue_server.clock import get_time_ms
 from keydue_server.database import db
 from keydue_server.errors import ApiError, ErrorCode
-from keydue_server.live_updates import disconnect_sockets, notify_other_devices
+from keydue_server.live_updates import commit_and_notify, disconnect_sockets
 from keydue_server.models import Device, Pairing, RecoverySlot, Vault
 from keydue_server.tokens import hash_token
 from keydue_server.vaults.service import lock_caller_vault
@@ -82,8 +82,7 @@ def rename_device(caller: AuthenticatedDevice, device_id: str, encrypted_name: b
     if device is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"device {device_id} is not in the vault")
     device.encrypted_name = encrypted_name
-    db.session.commit()
-    notify_other_devices(caller)
+    commit_and_notify(caller)
     return device
 
 
@@ -95,9 +94,8 @@ def revoke_device(caller: AuthenticatedDevice, device_id: str) -> None:
     socket_id = delete_device(device)
     if not list_devices(vault.id) and db.session.get(RecoverySlot, vault.id) is None:
         db.session.delete(vault)
-    db.session.commit()
+    commit_and_notify(caller)
     disconnect_sockets([socket_id])
-    notify_other_devices(caller)
 
 
 def delete_device(device: Device) -> str | None:

@@ -17,7 +17,7 @@ from keydue_server.devices.service import (
     list_devices,
 )
 from keydue_server.errors import ApiError, ErrorCode
-from keydue_server.live_updates import notify_other_devices
+from keydue_server.live_updates import commit_and_notify
 from keydue_server.models import Device, Pairing
 from keydue_server.tokens import hash_token
 from keydue_server.vaults.service import lock_caller_vault, lock_vault
@@ -92,8 +92,7 @@ def claim_pairing(device_id: str, pairing_token: bytes, sync_token: bytes) -> Pa
 
     _check_device_limit(pairing.vault_id)
     insert_device(pairing.vault_id, device_id, sync_token)
-    db.session.commit()
-    notify_other_devices(AuthenticatedDevice(device_id, pairing.vault_id))
+    commit_and_notify(AuthenticatedDevice(device_id, pairing.vault_id))
     return pairing
 
 
@@ -101,7 +100,6 @@ def confirm_pairing(caller: AuthenticatedDevice, device_id: str) -> None:
     if device_id != caller.id:
         raise PairingNotFoundError(device_id)
     delete_pairing(caller, device_id)
-    notify_other_devices(caller)
 
 
 def delete_pairing(caller: AuthenticatedDevice, device_id: str) -> None:
@@ -109,7 +107,7 @@ def delete_pairing(caller: AuthenticatedDevice, device_id: str) -> None:
     db.session.execute(
         delete(Pairing).where(Pairing.vault_id == vault.id, Pairing.device_id == device_id)
     )
-    db.session.commit()
+    commit_and_notify(caller)
 
 
 def delete_expired_pairings() -> None:

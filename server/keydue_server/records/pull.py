@@ -52,26 +52,23 @@ def pull_records(caller: AuthenticatedDevice, since: int) -> RecordPage:
 
 
 def _find_page_end(vault_id: int, since: int) -> int:
-    """Return the cursor of the last record that fits in the page, without loading ciphertext."""
-    candidates = (
-        select(Record.cursor, Record.byte_count)
-        .where(Record.vault_id == vault_id, Record.cursor > since)
-        .order_by(Record.cursor)
-        .limit(quotas.MAX_RECORDS_PER_PAGE)
-        .subquery()
-    )
-    running_totals = select(
-        candidates.c.cursor,
-        func.sum(candidates.c.byte_count)
-        .over(order_by=candidates.c.cursor, rows=(None, 0))
-        .label("byte_count"),
-    ).subquery()
-    page_end: int = db.session.execute(
-        select(func.max(running_totals.c.cursor)).where(
-            running_totals.c.byte_count <= quotas.MAX_PAGE_BYTES
+    """Return the last cursor of a page within both page limits, without loading ciphertext."""
+    row_limit = quotas.MAX_RECORDS_PER_PAGE
+    while True:
+        page = (
+            select(Record.cursor, Record.byte_count)
+            .where(Record.vault_id == vault_id, Record.cursor > since)
+            .order_by(Record.cursor)
+            .limit(row_limit)
+            .subquery()
         )
-    ).scalar_one()
-    return page_end
+        page_end, byte_count = db.session.execute(
+            select(func.max(page.c.cursor), func.sum(page.c.byte_count))
+        ).one()
+        # A single record always fits, because MAX_RECORD_BYTES is below MAX_PAGE_BYTES.
+        if byte_count <= quotas.MAX_PAGE_BYTES:
+            return int(page_end)
+        row_limit //= 2
 
 
 def _load_rows(vault_id: int, since: int, page_end: int) -> Sequence[RecordRow]:

@@ -1,19 +1,26 @@
-"""Writes records: compares them under the vault lock, then stores the winners together."""
+"""Writes records and tombstones under the vault lock."""
 
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from typing import NamedTuple
 
-from sqlalchemy import delete, insert, select
+from sqlalchemy import delete, select
+from sqlalchemy.exc import IntegrityError
 
 from keydue_server import quotas
 from keydue_server.auth import AuthenticatedDevice
 from keydue_server.clock import get_time_us
 from keydue_server.database import db
 from keydue_server.errors import ApiError, ErrorCode
-from keydue_server.live_updates import notify_other_devices
+from keydue_server.live_updates import commit_and_notify
 from keydue_server.models import Record, Vault
 from keydue_server.vaults.service import lock_caller_vault
+
+# Driver SQL, because `insert(Record)` adds a fifth to the time of a batch in per-row processing.
+INSERT_STATEMENT = """
+    INSERT INTO records (vault_id, `cursor`, id, updated_at, deleted, byte_count, ciphertext)
+    VALUES (%s, %s, %s, %s, %s, %s, %s)
+"""
 
 
 class RecordWrite(NamedTuple):
@@ -60,7 +67,40 @@ def push_record(caller: AuthenticatedDevice, write: RecordWrite) -> None:
 
 
 def push_records(caller: AuthenticatedDevice, writes: Sequence[RecordWrite]) -> list[Rejection]:
-    """Apply `writes` in order, and return those that exceed a quota."""
+    """Apply `writes` in order, in one transaction, and return those that exceed a quota."""
+    if _try_append_records(caller, writes):
+        return []
+    db.session.rollback()
+    return _merge_writes(caller, writes)
+
+
+def _try_append_records(caller: AuthenticatedDevice, writes: Sequence[RecordWrite]) -> bool:
+    """Commit the usual batch, new records within the quotas, without looking up their ids.
+
+    Return False for any other batch.
+    """
+    if not writes or any(write.deleted for write in writes):
+        return False
+    vault = lock_caller_vault(caller)
+    byte_counts = [len(write.ciphertext) for write in writes]
+    if (
+        max(byte_counts) > quotas.MAX_RECORD_BYTES
+        or vault.byte_count + sum(byte_counts) > quotas.MAX_VAULT_BYTES
+        or vault.record_count + vault.deleted_count + len(writes) > quotas.MAX_RECORDS_PER_VAULT
+    ):
+        return False
+    try:
+        _append_rows(vault, writes)
+    except IntegrityError:
+        return False
+    vault.record_count += len(writes)
+    vault.byte_count += sum(byte_counts)
+    commit_and_notify(caller)
+    return True
+
+
+def _merge_writes(caller: AuthenticatedDevice, writes: Sequence[RecordWrite]) -> list[Rejection]:
+    """Compare each write with the stored version, then commit the accepted ones together."""
     vault = lock_caller_vault(caller)
     stored_versions = _load_versions(vault.id, [write.id for write in writes])
     versions = dict(stored_versions)
@@ -90,8 +130,7 @@ def push_records(caller: AuthenticatedDevice, writes: Sequence[RecordWrite]) -> 
     vault.record_count = usage.record_count
     vault.deleted_count = usage.deleted_count
     vault.byte_count = usage.byte_count
-    db.session.commit()
-    notify_other_devices(caller)
+    commit_and_notify(caller)
     return rejections
 
 
@@ -141,19 +180,9 @@ def _append_rows(vault: Vault, writes: Collection[RecordWrite]) -> None:
     """
     first_cursor = max(get_time_us(), vault.last_cursor + 1)
     vault_id = vault.id
-    db.session.connection().execute(
-        insert(Record),
-        [
-            {
-                "vault_id": vault_id,
-                "cursor": cursor,
-                "id": write.id,
-                "updated_at": write.updated_at,
-                "deleted": write.deleted,
-                "byte_count": len(write.ciphertext),
-                "ciphertext": write.ciphertext,
-            }
-            for cursor, write in enumerate(writes, start=first_cursor)
-        ],
-    )
+    rows = [
+        (vault_id, cursor, record_id, updated_at, deleted, len(ciphertext), ciphertext)
+        for cursor, (record_id, ciphertext, updated_at, deleted) in enumerate(writes, first_cursor)
+    ]
+    db.session.connection().exec_driver_sql(INSERT_STATEMENT, rows)
     vault.last_cursor = first_cursor + len(writes) - 1

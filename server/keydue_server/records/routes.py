@@ -1,6 +1,5 @@
-import base64
-
 import orjson
+import pybase64
 from flask import Response, request
 
 from keydue_server import quotas
@@ -82,7 +81,7 @@ def _serialize_page(page: RecordPage) -> bytes:
     records = [
         {
             "id": record_id,
-            "ciphertext": base64.b64encode(ciphertext).decode(),
+            "ciphertext": pybase64.b64encode_as_string(ciphertext),
             "updatedAt": updated_at,
             "deleted": deleted,
         }

@@ -1,8 +1,19 @@
 from typing import Any
 
-from marshmallow import ValidationError, fields, post_load, pre_load, validate
+from marshmallow import ValidationError, fields, validate
 
-from keydue_server.api.fields import MAX_SAFE_INTEGER, ApiSchema, Base64, Timestamp, Uuid
+from keydue_server.api.fields import (
+    MAX_SAFE_INTEGER,
+    ApiSchema,
+    Base64,
+    StrictBoolean,
+    Timestamp,
+    Uuid,
+    parse_base64,
+    parse_boolean,
+    parse_timestamp,
+    parse_uuid,
+)
 from keydue_server.errors import ErrorCode
 from keydue_server.quotas import MAX_RECORD_BYTES, MAX_RECORDS_PER_BATCH
 from keydue_server.records.push import RecordWrite
@@ -20,31 +31,47 @@ class RecordContentSchema(ApiSchema):
 
 class RecordWriteSchema(RecordContentSchema):
     id = Uuid()
-    deleted = fields.Boolean(
-        truthy={True}, falsy={False}, metadata={"description": "True for a tombstone."}
-    )
+    deleted = StrictBoolean(metadata={"description": "True for a tombstone."})
 
-    @post_load
-    def build_write(self, values: dict[str, Any], **_kwargs: Any) -> RecordWrite:
-        return RecordWrite(**values)
+
+class RecordWriteList(fields.List[RecordWrite]):
+    """Loads RecordWriteSchema's fields with their parse functions.
+
+    marshmallow's overhead on a batch is as large as the INSERT, so the nested schema only
+    documents the elements and locates an invalid field.
+    """
+
+    def __init__(self) -> None:
+        super().__init__(
+            fields.Nested(RecordWriteSchema),
+            required=True,
+            metadata={"maxItems": MAX_RECORDS_PER_BATCH},
+        )
+
+    def _deserialize(self, value: object, *_args: Any, **_kwargs: Any) -> list[Any]:
+        if not isinstance(value, list):
+            raise self.make_error("invalid")
+        if len(value) > MAX_RECORDS_PER_BATCH:
+            raise ValidationError(f"Length {len(value)} exceeds {MAX_RECORDS_PER_BATCH}.")
+        try:
+            return [_parse_write(element) for element in value]
+        except ValidationError:
+            raise ValidationError(RecordWriteSchema().validate(value, many=True)) from None
+
+
+def _parse_write(element: object) -> RecordWrite:
+    if not isinstance(element, dict):
+        raise ValidationError("Not an object.")
+    return RecordWrite(
+        id=parse_uuid(element.get("id")),
+        ciphertext=parse_base64(element.get("ciphertext")),
+        updated_at=parse_timestamp(element.get("updatedAt")),
+        deleted=parse_boolean(element.get("deleted", False)),
+    )
 
 
 class RecordBatchSchema(ApiSchema):
-    records = fields.List(
-        fields.Nested(RecordWriteSchema),
-        required=True,
-        metadata={"maxItems": MAX_RECORDS_PER_BATCH},
-    )
-
-    @pre_load
-    def validate_batch_length(self, body: object, **_kwargs: Any) -> object:
-        """Check the length first; a field validator would run after loading every element."""
-        records = body.get("records") if isinstance(body, dict) else None
-        if isinstance(records, list) and len(records) > MAX_RECORDS_PER_BATCH:
-            raise ValidationError(
-                f"Length {len(records)} exceeds {MAX_RECORDS_PER_BATCH}.", "records"
-            )
-        return body
+    records = RecordWriteList()
 
 
 class RecordRejectionSchema(ApiSchema):

@@ -13,7 +13,7 @@ from keydue_server.devices.service import (
     list_devices,
 )
 from keydue_server.errors import ApiError, ErrorCode
-from keydue_server.live_updates import disconnect_sockets, notify_other_devices
+from keydue_server.live_updates import commit_and_notify, disconnect_sockets
 from keydue_server.models import RecoverySlot, Vault
 from keydue_server.tokens import hash_token
 from keydue_server.vaults.service import lock_caller_vault, lock_vault
@@ -38,8 +38,7 @@ def store_slot(
             vault_id=vault.id, token_hash=token_hash, wrapped_key=wrapped_key, updated_at=updated_at
         )
     )
-    db.session.commit()
-    notify_other_devices(caller)
+    commit_and_notify(caller)
     return slot
 
 
@@ -59,9 +58,8 @@ def claim_slot(recovery_token: bytes, device_id: str, sync_token: bytes) -> Reco
         evicted_socket_id = delete_device(
             min(previous_devices, key=lambda device: device.last_seen_at)
         )
-    db.session.commit()
+    commit_and_notify(AuthenticatedDevice(device_id, slot.vault_id))
     disconnect_sockets([evicted_socket_id])
-    notify_other_devices(AuthenticatedDevice(device_id, slot.vault_id))
     return slot
 
 
