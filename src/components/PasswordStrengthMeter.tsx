@@ -23,21 +23,21 @@ export function PasswordStrengthMeter({ password }: { password: string }): React
   // The screen and each keystroke render before the password is scored.
   const scoredPassword = useDeferredValue(password, "");
   const score = useMemo(() => (scoredPassword ? scorePassword(scoredPassword) : null), [scoredPassword]);
-  if (score === null) return null;
+  if (!password) return null;
 
-  const { name, color } = LEVELS[score];
-  const levelLabel = t(`security.strength.${name}`);
+  // Until the first score is ready the meter is empty, so that the layout does not shift.
+  const level = score === null ? null : LEVELS[score];
+  const levelLabel = level ? t(`security.strength.${level.name}`) : t("common.loading");
+  const getSegmentColor = (segmentIndex: number): string =>
+    score !== null && segmentIndex <= score ? colors[LEVELS[score].color] : colors.fill;
   return (
     <View accessible aria-label={t("security.strength.label", { level: levelLabel })} style={styles.meter}>
       <View style={styles.segments}>
-        {LEVELS.map((level, levelIndex) => (
-          <View
-            key={level.name}
-            style={[styles.segment, { backgroundColor: levelIndex <= score ? colors[color] : colors.fill }]}
-          />
+        {LEVELS.map(({ name }, segmentIndex) => (
+          <View key={name} style={[styles.segment, { backgroundColor: getSegmentColor(segmentIndex) }]} />
         ))}
       </View>
-      <Text variant="secondary" color={color} style={styles.label}>
+      <Text variant="secondary" color={level?.color} style={styles.label}>
         {levelLabel}
       </Text>
     </View>

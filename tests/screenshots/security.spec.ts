@@ -57,6 +57,18 @@ test("security tab with findings", async ({ page }) => {
   await captureScreen(page, "security-breached-entry");
 });
 
+test("first audit of a large vault", async ({ page }) => {
+  await openVault(page, "Vault: create empty");
+  await openTab(page, "Security");
+  // Long runs of one digit are the slowest to score, so the audit outlasts the capture.
+  const entries = Array.from({ length: 3000 }, (_, entryIndex) =>
+    buildEntry({ password: String(entryIndex).padStart(64, "1") }),
+  );
+  await page.evaluate((items) => globalThis.keydue.stores.vault.saveItems(items), entries);
+  await page.getByRole("progressbar", { name: "Reviewing your passwords" }).waitFor();
+  await captureScreen(page, "security-first-audit");
+});
+
 test("generator", async ({ page }) => {
   await openVault(page, "Vault: create empty");
   await openTab(page, "Security");

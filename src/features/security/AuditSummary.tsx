@@ -40,8 +40,11 @@ export function AuditSummary({ report, selectedFinding, onSelect }: AuditSummary
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const guardPlanLimit = usePlanLimitGuard("entry");
+  const isScoring = useStore(useStores().audit, (state) => state.auditProgress !== null);
 
   if (report.auditedCount === 0) {
+    // The report predates the passwords that are being scored.
+    if (isScoring) return null;
     return (
       <EmptyState
         icon={ShieldCheckIcon}

@@ -38,6 +38,7 @@ export function SecurityScreen(): ReactNode {
     () => (report ? listAuditRows(report, selectedFinding, billedEntryIds) : []),
     [report, selectedFinding, billedEntryIds],
   );
+  const hasBilledRow = rows.some((row) => row.type === "entry" && row.isBilled);
 
   function formatSubtitle(): string | undefined {
     if (!report?.auditedCount) return undefined;
@@ -50,6 +51,7 @@ export function SecurityScreen(): ReactNode {
       <ListScreenLayout
         title={t("common.tabs.security")}
         subtitle={formatSubtitle()}
+        actions={<SecurityTools />}
         data={rows}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
@@ -62,14 +64,7 @@ export function SecurityScreen(): ReactNode {
             )}
           </>
         }
-        listFooter={
-          <>
-            {rows.some((row) => row.type === "entry" && row.isBilled) && (
-              <Banner message={t("security.billedFirst")} />
-            )}
-            <SecurityTools />
-          </>
-        }
+        listFooter={hasBilledRow && <Banner message={t("security.billedFirst")} />}
       />
       {selectedEntry && <FixPasswordSheet entry={selectedEntry} onClose={() => setSelectedEntryId(null)} />}
     </>

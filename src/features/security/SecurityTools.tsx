@@ -5,29 +5,26 @@ import { useTranslation } from "react-i18next";
 
 import { GeneratorSheet } from "@/components/GeneratorSheet";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
-import { ListRow } from "@/ui/ListRow";
-import { Section } from "@/ui/Section";
-import { IconTile } from "@/ui/Tile";
+import { IconButton } from "@/ui/IconButton";
 
+/** The header buttons of the Security tab. */
 export function SecurityTools(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [isGeneratorOpen, setIsGeneratorOpen] = useState(false);
   return (
-    <Section label={t("security.tools")}>
-      <ListRow
-        hasChevron
-        leading={<IconTile icon={WandSparklesIcon} />}
-        title={t("security.generator.title")}
-        onPress={() => setIsGeneratorOpen(true)}
-      />
-      <ListRow
-        hasChevron
-        leading={<IconTile icon={QrCodeIcon} />}
-        title={t("security.importCodes")}
+    <>
+      <IconButton
+        icon={QrCodeIcon}
+        label={t("security.importCodes")}
         onPress={() => navigation.navigate("AuthenticatorImport")}
       />
+      <IconButton
+        icon={WandSparklesIcon}
+        label={t("security.generator.title")}
+        onPress={() => setIsGeneratorOpen(true)}
+      />
       {isGeneratorOpen && <GeneratorSheet onClose={() => setIsGeneratorOpen(false)} />}
-    </Section>
+    </>
   );
 }

@@ -1,14 +1,14 @@
-import { type ReactNode, useMemo } from "react";
+import { type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
 import { EntryRow } from "@/components/EntryRow";
+import { getRemainingCapacity } from "@/domain/planLimits";
 import type { TransferAccount } from "@/domain/totp/transferCode";
 import { type PlannedAccount, planTransfer, TRANSFER_OUTCOMES } from "@/domain/totp/transferPlan";
 import { useServices, useStores } from "@/hooks/appContext";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
-import { useRemainingCapacity } from "@/hooks/usePlanLimit";
 import { importTransfer, type TransferResult, undoTransfer } from "@/stores/totpTransfer";
 import { Banner } from "@/ui/Banner";
 import { Button } from "@/ui/Button";
@@ -39,8 +39,10 @@ export function TransferPreview({ accounts }: { accounts: TransferAccount[] }): 
   const { createUuid } = useServices().cryptography;
   const { entitlement, session, usageEvents, vault } = useStores();
   const navigation = useAppNavigation();
-  const entries = useStore(vault, (state) => state.entries);
-  const remainingCapacity = useRemainingCapacity("entry");
+  const tier = useStore(entitlement, (state) => state.tier);
+  // A snapshot, so that the imported codes are not listed as duplicates while the screen closes.
+  const [entries] = useState(vault.getState().entries);
+  const remainingCapacity = getRemainingCapacity(tier, "entry", entries.length);
   const plan = useMemo(
     () => planTransfer(accounts, entries, remainingCapacity),
     [accounts, entries, remainingCapacity],
@@ -56,11 +58,7 @@ export function TransferPreview({ accounts }: { accounts: TransferAccount[] }): 
   });
 
   const [importCodes, isImporting] = useAsyncAction(async () => {
-    const options = {
-      tier: entitlement.getState().tier,
-      defaultTitle: t("totp.transfer.unnamed"),
-      createUuid,
-    };
+    const options = { tier, defaultTitle: t("totp.transfer.unnamed"), createUuid };
     const result = await importTransfer(session.getVault(), accounts, options);
     const count = result.attachedLogins.length + result.createdRecords.length;
     usageEvents.recordEvent("import_completed");

@@ -60,9 +60,7 @@ export function TransferScanner({ parts, onChange }: TransferScannerProps): Reac
               label={t("totp.transfer.progress", { scannedCount: parts.length, count: firstPart.partCount })}
               progress={parts.length / firstPart.partCount}
             />
-            <Text>
-              {t("totp.transfer.missingParts", { numbers: listMissingPartNumbers(parts).join(", ") })}
-            </Text>
+            <Text>{t("totp.transfer.nextPart", { partNumber: listMissingPartNumbers(parts)[0] })}</Text>
           </>
         ) : (
           <Text color="bodyText">{t("totp.transfer.instructions")}</Text>
