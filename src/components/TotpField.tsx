@@ -9,8 +9,8 @@ import { formatTotpInput, parseTotpInput, type TotpErrorCause } from "@/domain/t
 import { useServices } from "@/hooks/appContext";
 import { Banner } from "@/ui/Banner";
 import { IconButton } from "@/ui/IconButton";
+import { Paragraph } from "@/ui/Paragraph";
 import { Sheet } from "@/ui/Sheet";
-import { Text } from "@/ui/Text";
 import { TextField } from "@/ui/TextField";
 
 interface TotpScanSheetProps {
@@ -38,7 +38,7 @@ function TotpScanSheet({ onScan, onClose }: TotpScanSheetProps): ReactNode {
       {errorCause ? (
         <Banner tone="danger" message={t(`totp.errors.${errorCause}`)} />
       ) : (
-        <Text color="bodyText">{t("totp.scanHint")}</Text>
+        <Paragraph>{t("totp.scanHint")}</Paragraph>
       )}
       <QrScanner onScan={handleScan} />
     </Sheet>

@@ -126,7 +126,7 @@ describe("a check of ten passwords", () => {
     const stalled = new Promise((resolve) => (notifyStalled = resolve));
     const fetchRange = jest.fn(async (prefix, signal) => {
       if (fetchRange.mock.calls.length <= 2) return createRangeBody(prefix);
-      setTimeout(notifyStalled, 0);
+      setTimeout(() => notifyStalled(), 0);
       return new Promise<string>((_resolve, reject) => signal.addEventListener("abort", reject));
     });
     const { audit, session } = await createVault(TEN_PASSWORDS, fetchRange);

@@ -11,7 +11,7 @@ async function openVault(page, controlName, items = []) {
   await openPreview(page);
   await runDevControl(page, controlName);
   await page.evaluate((newItems) => globalThis.keydue.stores.vault.saveItems(newItems), items);
-  await page.evaluate(async () => void (await globalThis.keydue.stores.audit.runAudit()));
+  await page.evaluate(() => globalThis.keydue.stores.audit.runAudit());
 }
 
 async function scanCode(page, text) {
