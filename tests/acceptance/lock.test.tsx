@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { buildEntry } from "@tests/support/builders";
 import { enterNewPin, enterPin } from "@tests/support/enterPin";
-import { pressButton, pressControl, renderApp, restartApp } from "@tests/support/renderApp";
+import { fillField, pressButton, pressControl, renderApp, restartApp } from "@tests/support/renderApp";
 import { setVisibility } from "@tests/support/setVisibility";
 import { advanceClock } from "@tests/support/testVault";
 
@@ -207,6 +207,20 @@ describe("recovery", () => {
     await enterNewPin(NEW_PIN);
     await pressButton("Lock now");
     await enterPin(NEW_PIN);
+
+    expect(await screen.findByText("GitHub")).toBeVisible();
+  });
+
+  test("the recovery key replaces a forgotten PIN", async () => {
+    const { stores } = await renderVault();
+    const recoveryKey = await act(() => stores.recovery.createRecoveryKey());
+    await pressButton("Lock now");
+
+    await pressButton("Forgot PIN?");
+    await pressButton(/^Use your recovery key/);
+    await fillField("Recovery key", recoveryKey);
+    await pressButton("Continue");
+    await enterNewPin(NEW_PIN);
 
     expect(await screen.findByText("GitHub")).toBeVisible();
   });

@@ -134,17 +134,16 @@ test("setup can be repeated after a failed keychain write", async () => {
 });
 
 test.each([
-  [/^Restore a backup/, "RestoreBackup"],
-  [/^Join another phone/, "JoinVault"],
-  [/^Restore from the cloud/, "RecoverFromCloud"],
-])("%s sets a PIN and then requests the route %s", async (label, expectedRoute) => {
-  const { stores } = await renderFreshApp();
-  const requestRoute = jest.spyOn(stores.routeRequests, "requestRoute").mockImplementation();
+  [/^Restore a backup/, "Restore"],
+  [/^Join another phone/, "Join another phone"],
+  [/^Restore from the cloud/, "Restore from the cloud"],
+])("%s sets a PIN and then opens the screen %s", async (label, expectedTitle) => {
+  await renderFreshApp();
 
   await pressButton("I already have a vault");
   await pressButton(label);
   await enterNewPin();
-  await finishSetup();
+  await pressButton("Finish setup");
 
-  expect(requestRoute.mock.calls).toEqual([[{ name: expectedRoute }]]);
+  expect(await screen.findByRole("heading", { name: expectedTitle })).toBeVisible();
 });

@@ -151,6 +151,17 @@ describe("history", () => {
     expect(vault.getItem(entry.id)).toMatchObject({ notes: "first", deletedAt: null });
   });
 
+  test("opening a history dismisses the item's sync conflict", async () => {
+    const entry = buildEntry({ title: "GitHub" });
+    const { stores } = await renderApp({ items: [entry] });
+    const dismissConflict = jest.spyOn(stores.sync, "dismissConflict");
+
+    await pressButton(/GitHub/);
+    await pressButton("History");
+
+    expect(dismissConflict.mock.calls).toEqual([[entry.id]]);
+  });
+
   test("an open history says when its item is deleted permanently", async () => {
     const entry = buildEntry();
     const { vault } = await renderHistory(entry, []);
