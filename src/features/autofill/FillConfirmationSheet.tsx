@@ -37,7 +37,12 @@ export function FillConfirmationSheet({ entry, target, onClose }: FillConfirmati
     <Sheet title={t("autofill.picker.confirmTitle", { title: entry.title })} onClose={onClose}>
       <Banner tone="warning" message={getWarning(t, target)} />
       {linkUrl !== null && (
-        <Button label={t("autofill.fill.fillAndRemember")} onPress={() => fillLogin(entry, linkUrl)} />
+        <Button
+          // Every app starts unlinked, but an unknown site is a sign of phishing.
+          variant={target.kind === "app" ? "primary" : "secondary"}
+          label={t("autofill.fill.fillAndRemember")}
+          onPress={() => fillLogin(entry, linkUrl)}
+        />
       )}
       <Button variant="secondary" label={t("autofill.picker.fillOnce")} onPress={() => fillLogin(entry)} />
       <Button variant="text" label={t("common.cancel")} onPress={onClose} />
