@@ -12,6 +12,8 @@ export const MAX_URL_COUNT = 30;
 export const MAX_CUSTOM_FIELD_COUNT = 50;
 /** All values together, as UTF-8 JSON. The server accepts records of up to 256 KiB. */
 const MAX_ENTRY_BYTES = 96 * 1024;
+/** Replaces MAX_ENTRY_BYTES for an entry that was imported above it, so that it stays editable. */
+const MAX_IMPORTED_ENTRY_BYTES = 240 * 1024;
 
 export type EntryErrorCode = keyof typeof MAX_LENGTHS | "titleRequired" | "invalidExpiry" | "entryTooLarge";
 
@@ -23,7 +25,7 @@ function countJsonBytes(value: unknown): number {
   return utf8fromStringLoose(JSON.stringify(value)).length;
 }
 
-/** A field that was imported above its limit stays editable: only MAX_ENTRY_BYTES applies to it. */
+/** A field that was imported above its limit stays editable: only the entry's total size applies to it. */
 function createTextSchema(
   limitName: keyof typeof MAX_LENGTHS,
   listInitialTexts: (initialValues: EntryValues) => string[],
@@ -55,7 +57,9 @@ const notesSchema = createTextSchema("notesLength", ({ notes }) => [notes]).test
   "entryTooLarge",
   (_notes, context) => {
     const { entryId: _entryId, initialValues, ...values } = getForm(context);
-    return countJsonBytes(values) <= Math.max(MAX_ENTRY_BYTES, countJsonBytes(initialValues));
+    const initialByteCount = countJsonBytes(initialValues);
+    const maxByteCount = initialByteCount > MAX_ENTRY_BYTES ? MAX_IMPORTED_ENTRY_BYTES : MAX_ENTRY_BYTES;
+    return countJsonBytes(values) <= Math.max(maxByteCount, initialByteCount);
   },
 );
 

@@ -2,72 +2,82 @@ import { foldText } from "../foldText";
 import type { Entry } from "./entry";
 import { getFieldValue, isSecretField, listTextFieldNames } from "./entryFields";
 
-/** What a query word adds to an entry's rank, by where it first occurs. A lower rank is a better match. */
-const RANKS = { titleStart: 0, titleWordStart: 1, title: 2, details: 3, notes: 4 };
+// What a query word adds to an entry's rank, by where it first occurs. A lower rank is a better match.
+const TITLE_START_RANK = 0;
+const TITLE_WORD_START_RANK = 1;
+const TITLE_RANK = 2;
+const DETAILS_RANK = 3;
+const NOTES_RANK = 4;
 
-/** The folded title, details and notes as one string, so that a word costs one `indexOf`. */
-interface IndexedText {
+interface IndexedEntry {
+  entry: Entry;
+  /** The folded title, details and notes as one string, so that a word costs one `indexOf`. */
   text: string;
   detailsOffset: number;
   notesOffset: number;
 }
 
-/** Entries are immutable, so an edited entry is a new key and its old text is collected. */
-let searchIndex = new WeakMap<Entry, IndexedText>();
+// Entries and their lists are immutable, so an edit makes a new key and the old value is collected.
+let indexedEntries = new WeakMap<Entry, IndexedEntry>();
+/** Spares each keystroke a lookup per entry. */
+let indexedLists = new WeakMap<Entry[], IndexedEntry[]>();
 
 /** Secret and hidden fields are never searched. */
 function listDetails(entry: Entry): string[] {
-  const fieldValues =
-    entry.type === "login"
-      ? [entry.username]
-      : listTextFieldNames(entry)
-          .filter((name) => !isSecretField(name))
-          .map((name) => getFieldValue(entry, name));
-  const customValues = entry.customFields.filter((field) => !field.isHidden).map((field) => field.value);
-  return fieldValues.concat(entry.urls, customValues);
+  const details = [entry.username].concat(entry.urls);
+  for (const { value, isHidden } of entry.customFields) {
+    if (!isHidden) details.push(value);
+  }
+  if (entry.type === "login") return details;
+  const visibleNames = listTextFieldNames(entry).filter((name) => !isSecretField(name));
+  return details.concat(visibleNames.map((name) => getFieldValue(entry, name)));
 }
 
-function getIndexedText(entry: Entry): IndexedText {
-  const cachedText = searchIndex.get(entry);
-  if (cachedText) return cachedText;
+function getIndexedEntry(entry: Entry): IndexedEntry {
+  const cachedEntry = indexedEntries.get(entry);
+  if (cachedEntry) return cachedEntry;
   const title = foldText(entry.title);
   const details = foldText(listDetails(entry).join("\n"));
-  const indexedText = {
+  const indexedEntry = {
+    entry,
     text: [title, details, foldText(entry.notes)].join("\n"),
     detailsOffset: title.length + 1,
     notesOffset: title.length + details.length + 2,
   };
-  searchIndex.set(entry, indexedText);
-  return indexedText;
+  indexedEntries.set(entry, indexedEntry);
+  return indexedEntry;
+}
+
+function getIndexedList(entries: Entry[]): IndexedEntry[] {
+  const indexedList = indexedLists.get(entries) ?? entries.map(getIndexedEntry);
+  indexedLists.set(entries, indexedList);
+  return indexedList;
 }
 
 /** Folds `entries` ahead of the first search, which otherwise does it. */
 export function indexEntries(entries: Entry[]): void {
-  for (const entry of entries) getIndexedText(entry);
+  for (const entry of entries) getIndexedEntry(entry);
 }
 
 export function clearSearchIndex(): void {
-  searchIndex = new WeakMap();
+  indexedEntries = new WeakMap();
+  indexedLists = new WeakMap();
 }
 
-function rankWord({ text, detailsOffset, notesOffset }: IndexedText, word: string): number | null {
-  const offset = text.indexOf(word);
-  if (offset === -1) return null;
-  if (offset === 0) return RANKS.titleStart;
-  if (offset >= notesOffset) return RANKS.notes;
-  if (offset >= detailsOffset) return RANKS.details;
-  return text.lastIndexOf(` ${word}`, detailsOffset - 1) === -1 ? RANKS.title : RANKS.titleWordStart;
-}
-
-function rankEntry(entry: Entry, words: string[]): number | null {
-  const indexedText = getIndexedText(entry);
-  let entryRank = 0;
-  for (const word of words) {
-    const wordRank = rankWord(indexedText, word);
-    if (wordRank === null) return null;
-    entryRank += wordRank;
+/** Returns null unless every one of `words` occurs. */
+function rankEntry({ text, detailsOffset, notesOffset }: IndexedEntry, words: string[]): number | null {
+  let rank = 0;
+  // Without a JIT, `for...of` would allocate an iterator for every entry.
+  for (let wordIndex = 0; wordIndex < words.length; wordIndex += 1) {
+    const word = words[wordIndex] as string;
+    const offset = text.indexOf(word);
+    if (offset === -1) return null;
+    if (offset === 0) rank += TITLE_START_RANK;
+    else if (offset >= notesOffset) rank += NOTES_RANK;
+    else if (offset >= detailsOffset) rank += DETAILS_RANK;
+    else rank += text.slice(0, detailsOffset).includes(` ${word}`) ? TITLE_WORD_START_RANK : TITLE_RANK;
   }
-  return entryRank;
+  return rank;
 }
 
 /**
@@ -78,10 +88,10 @@ export function searchEntries(entries: Entry[], query: string): Entry[] {
   const words = foldText(query).match(/\S+/g);
   if (!words) return entries;
   // A bucket for each rank keeps the search linear in the entry count.
-  const entriesByRank: Entry[][] = [];
-  for (const entry of entries) {
-    const rank = rankEntry(entry, words);
-    if (rank !== null) (entriesByRank[rank] ??= []).push(entry);
-  }
+  const entriesByRank = Array.from({ length: words.length * NOTES_RANK + 1 }, (): Entry[] => []);
+  getIndexedList(entries).forEach((indexedEntry) => {
+    const rank = rankEntry(indexedEntry, words);
+    if (rank !== null) entriesByRank[rank]?.push(indexedEntry.entry);
+  });
   return entriesByRank.flat();
 }

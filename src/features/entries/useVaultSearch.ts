@@ -21,7 +21,7 @@ export function useVaultSearch(entries: Entry[]): VaultSearch {
     selectedFilter.kind === "category" && !categories.some(({ id }) => id === selectedFilter.categoryId);
   const filter = isCategoryDeleted ? ALL_ENTRIES_FILTER : selectedFilter;
   const matches = useMemo(
-    () => searchEntries(filterEntries(entries, filter), query),
+    () => filterEntries(searchEntries(entries, query), filter),
     [entries, filter, query],
   );
   return { query, setQuery, filter, setFilter, matches };

@@ -1,0 +1,42 @@
+import { expect, type Page, test } from "@playwright/test";
+
+import { buildEntry } from "../support/builders";
+import { clickButton, openPreview, runDevControl } from "../support/preview";
+import { swipeRowLeft } from "../support/swipeRowLeft";
+
+/** The logins are "Site 100" to "Site 499". */
+async function openLongVault(page: Page) {
+  const entries = Array.from({ length: 400 }, (_, index) =>
+    buildEntry({ title: `Site ${100 + index}`, urls: [`site${100 + index}.example.com`] }),
+  );
+  await openPreview(page);
+  await runDevControl(page, "Vault: create empty");
+  await page.evaluate((items) => globalThis.keydue.stores.vault.saveItems(items), entries);
+}
+
+test("icons are requested only for the rows near the screen", async ({ page }) => {
+  await openLongVault(page);
+  const listRequestedHosts = () => page.evaluate(() => globalThis.keydue.services.siteIcons.requestedHosts);
+
+  await expect.poll(listRequestedHosts).toContain("site105.example.com");
+
+  expect(await listRequestedHosts()).not.toContain("site150.example.com");
+});
+
+test("a row is deleted with its swipe action", async ({ page }) => {
+  await openLongVault(page);
+
+  await swipeRowLeft(page, /^Site 101/);
+  await clickButton(page, "Delete");
+
+  await expect(page.getByText("“Site 101” moved to trash")).toBeVisible();
+  await expect(page.getByRole("button", { name: /^Site 102/ })).toBeInViewport({ ratio: 0.95 });
+});
+
+test("the search bar keeps its focus while the list changes", async ({ page }) => {
+  await openLongVault(page);
+
+  await page.getByRole("searchbox").pressSequentially("site 499");
+
+  await expect(page.getByRole("button", { name: /^Site / })).toHaveText([/Site 499/]);
+});

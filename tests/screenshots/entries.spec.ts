@@ -1,0 +1,84 @@
+import { expect, type Page, test } from "@playwright/test";
+
+import { buildEntry } from "../support/builders";
+import { captureScreen } from "../support/captureScreen";
+import { clickButton, fillInput, openPreview, runDevControl } from "../support/preview";
+import { swipeRowLeft } from "../support/swipeRowLeft";
+
+async function openSampleVault(page: Page) {
+  await openPreview(page);
+  await runDevControl(page, "Vault: add sample items");
+}
+
+test("empty vault and new entries", async ({ page }) => {
+  await openPreview(page);
+  await runDevControl(page, "Vault: create empty");
+  await captureScreen(page, "vault-empty");
+  await clickButton(page, "Add entry");
+  await captureScreen(page, "entry-templates");
+  await clickButton(page, "Card");
+  await fillInput(page, "Expiration date", "1329");
+  await clickButton(page, "Save");
+  await captureScreen(page, "entry-editor-errors");
+});
+
+test("vault list", async ({ page }) => {
+  await openSampleVault(page);
+  await expect(page.getByText("Weak")).toBeVisible();
+  await captureScreen(page, "vault");
+  await page.getByRole("radio", { name: "Codes" }).click();
+  await captureScreen(page, "vault-codes");
+  await page.getByRole("searchbox").fill("xyz");
+  await captureScreen(page, "vault-no-match");
+});
+
+test("row actions", async ({ page }) => {
+  await openSampleVault(page);
+  await page.getByRole("button", { name: /^Audible/ }).click({ delay: 800 });
+  await captureScreen(page, "vault-row-menu");
+  await clickButton(page, "Select");
+  await page.getByRole("checkbox", { name: /^GitHub/ }).click();
+  await captureScreen(page, "vault-selection");
+  await clickButton(page, "Stop selecting");
+  await swipeRowLeft(page, /^GitHub/);
+  await expect(page.getByRole("button", { name: "Copy password", exact: true })).toBeVisible();
+  await captureScreen(page, "vault-swipe");
+});
+
+test("login detail and editor", async ({ page }) => {
+  await openSampleVault(page);
+  await clickButton(page, /^GitHub/);
+  await clickButton(page, "Show Password");
+  await captureScreen(page, "entry-detail");
+  await clickButton(page, "Edit");
+  await captureScreen(page, "entry-editor");
+  await page.getByRole("switch", { name: "Favorite" }).scrollIntoViewIfNeeded();
+  await captureScreen(page, "entry-editor-end");
+});
+
+for (const [type, name] of Object.entries({ card: /^Everyday Visa/, wifi: /^Home Wi-Fi/, identity: /^Passport/, note: /^Bike lock/ })) {
+  test(`${type} detail and editor`, async ({ page }) => {
+    await openSampleVault(page);
+    await clickButton(page, name);
+    await captureScreen(page, `entry-detail-${type}`);
+    await clickButton(page, "Edit");
+    await captureScreen(page, `entry-editor-${type}`);
+  });
+}
+
+test("long content", async ({ page }) => {
+  const entry = buildEntry({
+    title: "Municipal water and electricity customer portal for the holiday apartment",
+    username: "alexandra.morgan-fitzgerald+utilities@accounts.example.com",
+    password: "kT7#vQm2-xR9pLw4Nb8z".repeat(4),
+    urls: [`https://portal.example.com/login?next=${"a1b2c3d4".repeat(12)}`, "android://QUJDRA==@com.example.portal/"],
+    notes: "The meter is in the basement, behind the bicycles. ".repeat(10),
+  });
+  await openPreview(page);
+  await runDevControl(page, "Vault: create empty");
+  await page.evaluate((item) => globalThis.keydue.stores.vault.saveItems([item]), entry);
+  await captureScreen(page, "vault-long");
+  await clickButton(page, /^Municipal/);
+  await clickButton(page, "Show Password");
+  await captureScreen(page, "entry-detail-long");
+});
