@@ -119,12 +119,9 @@ function SubscriptionDetail({ subscription, today }: DetailProps): ReactNode {
         />
       ) : null}
       <CostCard subscription={subscription} today={today} />
-      <SubscriptionFields
-        subscription={subscription}
-        onOpenEntry={(entryId) => navigation.navigate("EntryDetail", { entryId })}
-      />
       {getSubscriptionStatus(subscription, today).state === "billed" && (
         <Button
+          variant="secondary"
           label={t("subscriptions.cancel.open")}
           onPress={() => navigation.navigate("CancelSubscription", { subscriptionId: id })}
         />
@@ -132,6 +129,10 @@ function SubscriptionDetail({ subscription, today }: DetailProps): ReactNode {
       {!active && (
         <Button variant="secondary" label={t("subscriptions.detail.resume")} onPress={resumeSubscription} />
       )}
+      <SubscriptionFields
+        subscription={subscription}
+        onOpenEntry={(entryId) => navigation.navigate("EntryDetail", { entryId })}
+      />
       <Card>
         <ActionRow
           icon={HistoryIcon}

@@ -9,6 +9,7 @@ import type { Subscription } from "@/domain/subscriptions/subscription";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useSubscriptionFormat } from "@/hooks/useSubscriptionFormat";
 import { ListRow } from "@/ui/ListRow";
+import { useIsNarrowLayout } from "@/ui/useIsNarrowLayout";
 
 import { Price } from "./Price";
 import { StatusBadges } from "./StatusBadges";
@@ -29,6 +30,7 @@ export function SubscriptionRow({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatStatus } = useSubscriptionFormat();
+  const isNarrow = useIsNarrowLayout();
   const login = useLinkedEntry(subscription.linkedEntryId);
   const card = useLinkedEntry(subscription.paymentCardId);
   const status = getSubscriptionStatus(subscription, today);
@@ -36,7 +38,7 @@ export function SubscriptionRow({
   return (
     <ListRow
       {...accessibilityProps}
-      isTruncated
+      isTruncated={!isNarrow}
       title={subscription.name}
       subtitle={`${formatStatus(status)} · ${t(`subscriptions.cycles.${subscription.cycle}`)}`}
       leading={<SubscriptionIcon subscription={subscription} />}
