@@ -1,17 +1,13 @@
 import { HttpResponse } from "msw";
 import { setupServer } from "msw/node";
 
-import { createRouteHandlers, type FakeServerState } from "./fakeServerRoutes";
-
-function createInitialState(): FakeServerState {
-  return { vaults: [], pageSize: 2000, maxRecordCount: Infinity, requestedRoutes: [], interceptor: null };
-}
+import { createRouteHandlers, createServerState } from "./fakeServerRoutes";
 
 /** Starts the stand-in sync server for a test file, and empties it before each test. */
 export function setUpFakeServer() {
   const server = {
-    ...createInitialState(),
-    reset: () => void Object.assign(server, createInitialState()),
+    ...createServerState(),
+    reset: () => void Object.assign(server, createServerState()),
     countRequests: (route: string) =>
       server.requestedRoutes.filter((requested) => requested === route).length,
     /** Replaces the responses of one route, until `stopIntercepting`. */

@@ -20,6 +20,10 @@ export interface FakeServerState {
   interceptor: Interceptor | null;
 }
 
+export function createServerState(): FakeServerState {
+  return { vaults: [], pageSize: 2000, maxRecordCount: Infinity, requestedRoutes: [], interceptor: null };
+}
+
 interface RouteRequest<Body> {
   id: string;
   body: Body;

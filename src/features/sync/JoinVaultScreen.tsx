@@ -38,9 +38,15 @@ export function JoinVaultScreen({ navigation }: ScreenProps<"JoinVault">): React
     clearFailure();
   }
 
+  function openPremium(): void {
+    navigation.navigate("Premium", { reason: "sync" });
+  }
+
   function submitInput(): void {
     setIsSubmitted(true);
-    if (!codeError && !passcodeError) startEnrollment();
+    if (codeError || passcodeError) return;
+    if (isPremium) startEnrollment();
+    else openPremium();
   }
 
   return (
@@ -60,7 +66,7 @@ export function JoinVaultScreen({ navigation }: ScreenProps<"JoinVault">): React
           message={t("sync.failures.premiumRequired")}
           action={{
             label: t("sync.seePremium"),
-            onPress: () => navigation.navigate("Premium", { reason: "sync" }),
+            onPress: openPremium,
           }}
         />
       )}

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
+import { ConfirmPinSheet } from "@/components/ConfirmPinSheet";
 import { useStores } from "@/hooks/appContext";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import type { FailureReason } from "@/sync/syncError";
@@ -11,7 +12,7 @@ import { getDefaultDeviceName } from "./defaultDeviceName";
 import { useSyncAction } from "./useSyncAction";
 
 interface Enrollment {
-  /** Asks first when this phone has items or a recovery key of its own. */
+  /** Asks for a confirmation and the PIN first when this phone has items or a recovery key of its own. */
   startEnrollment: () => void;
   isEnrolling: boolean;
   failure: FailureReason | null;
@@ -26,6 +27,7 @@ export function useEnrollment(enroll: (deviceName: string) => Promise<void>): En
   const navigation = useAppNavigation();
   const [failure, setFailure] = useState<FailureReason | null>(null);
   const [warning, setWarning] = useState<"items" | "itemsAndKey" | null>(null);
+  const [isConfirmingPin, setIsConfirmingPin] = useState(false);
 
   const [runEnrollment, isEnrolling] = useSyncAction(async () => {
     setFailure(null);
@@ -41,16 +43,17 @@ export function useEnrollment(enroll: (deviceName: string) => Promise<void>): En
     else runEnrollment();
   }
 
-  const confirmationSheet = warning && (
+  const confirmationSheet = (<>{warning && (
     <ConfirmationSheet
       isDestructive={false}
       title={t("sync.merge.title")}
       message={t(`sync.merge.${warning}`)}
       confirmLabel={t("sync.merge.confirm")}
-      onConfirm={runEnrollment}
+      onConfirm={() => setIsConfirmingPin(true)}
       onClose={() => setWarning(null)}
-    />
-  );
+    />)}
+{/* Joining sends every item to the other vault, so it is guarded like an export. */}
+{isConfirmingPin && <ConfirmPinSheet onConfirmed={runEnrollment} onClose={() => setIsConfirmingPin(false)} />}</>);
 
   return { startEnrollment, isEnrolling, failure, clearFailure: () => setFailure(null), confirmationSheet };
 }
