@@ -1,3 +1,4 @@
+/** The allow-list. It equals the server's, and an event is its name and nothing else. */
 export type UsageEventName =
   | "app_unlocked"
   | "onboarding_completed"
