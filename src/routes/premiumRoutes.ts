@@ -1,3 +1,5 @@
+export type UpgradeReason = "entryLimit" | "subscriptionLimit" | "sync" | "export";
+
 export type PremiumRoutes = {
-  Premium: { reason: "entryLimit" | "subscriptionLimit" | "sync" | "export" } | undefined;
+  Premium: { reason: UpgradeReason } | undefined;
 };
