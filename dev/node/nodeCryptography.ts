@@ -10,3 +10,9 @@ export const nodeCryptography: Cryptography = {
   createUuid: () => nodeCrypto.randomUUID(),
   hashSha1: async (text) => nodeCrypto.createHash("sha1").update(text).digest("hex"),
 };
+
+/** PBKDF2 runs one iteration, for benchmarks that exclude it and tests that unlock hundreds of times. */
+export const singleIterationCryptography: Cryptography = {
+  ...nodeCryptography,
+  derivePbkdf2Key: (password, salt) => nodeCryptography.derivePbkdf2Key(password, salt, 1),
+};

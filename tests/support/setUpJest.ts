@@ -10,3 +10,9 @@ jest.mock(
 afterEach(() => {
   if (jest.isMockFunction(Date.now)) Date.now.mockRestore();
 });
+// @exodus/bytes takes a global Buffer to mean Node's TextDecoder, but tests have Expo's, which is UTF-8 only.
+// Loaded without Buffer, it runs the same code as on Hermes.
+const nodeBuffer = globalThis.Buffer;
+globalThis.Buffer = undefined;
+require("@exodus/bytes/encoding-lite.js");
+globalThis.Buffer = nodeBuffer;
