@@ -4,16 +4,7 @@ from datetime import date
 from decimal import Decimal
 from typing import Annotated
 
-from sqlalchemy import (
-    BINARY,
-    VARBINARY,
-    BigInteger,
-    ForeignKey,
-    MetaData,
-    Numeric,
-    String,
-    UniqueConstraint,
-)
+from sqlalchemy import BINARY, VARBINARY, BigInteger, ForeignKey, Index, MetaData, Numeric, String
 from sqlalchemy.dialects.mysql import CHAR, MEDIUMBLOB
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
@@ -24,6 +15,7 @@ TABLE_OPTIONS = {
     "mysql_charset": "utf8mb4",
     "mysql_collate": "utf8mb4_bin",
 }
+RECORD_CURSOR_INDEX_NAME = "ix_records_cursor"
 
 Int64 = Annotated[int, mapped_column(BigInteger)]
 Sha256 = Annotated[bytes, mapped_column(BINARY(32))]
@@ -72,18 +64,23 @@ class Device(Base):
 
 
 class Record(Base):
-    """A record or a tombstone, clustered by cursor so that a pull is one range scan."""
+    """A record or a tombstone."""
 
     __tablename__ = "records"
-    __table_args__ = (UniqueConstraint("vault_id", "id"), TABLE_OPTIONS)
+    # Not unique: InnoDB checks a unique secondary index with gap locks, even under READ COMMITTED.
+    # They extend into the next vault's rows, so the writers of two vaults would deadlock.
+    __table_args__ = (
+        Index(RECORD_CURSOR_INDEX_NAME, "vault_id", "cursor", "byte_count"),
+        TABLE_OPTIONS,
+    )
 
     vault_id: Mapped[VaultId] = mapped_column(primary_key=True)
+    id: Mapped[UuidText] = mapped_column(primary_key=True)
     # The server time of the write in microseconds, strictly increasing within a vault.
-    cursor: Mapped[Int64] = mapped_column(primary_key=True)
-    id: Mapped[UuidText]
+    cursor: Mapped[Int64]
     updated_at: Mapped[Int64]
     deleted: Mapped[bool]
-    # The length of `ciphertext`. LENGTH() would read the value from its overflow pages.
+    # The length of `ciphertext`, so that a page's size is known from the index alone.
     byte_count: Mapped[int]
     ciphertext: Mapped[bytes] = mapped_column(MEDIUMBLOB)
 

@@ -108,6 +108,19 @@ def test_overlapping_batches_in_different_orders_do_not_deadlock(device):
     assert device.pull_records() == batches[-1]
 
 
+def test_deletions_in_different_vaults_do_not_deadlock(app):
+    for _ in range(10):
+        pushes = []
+        for _ in range(THREAD_COUNT):
+            device = register_device(app)
+            record = build_record()
+            device.push_records([record])
+            batch = [build_record(record["id"], deleted=True), *build_records(200)]
+            pushes.append(partial(device.send_request, "PUT", "/records", {"records": batch}))
+
+        assert list_status_codes(run_concurrently(pushes)) == [200] * THREAD_COUNT
+
+
 def test_concurrent_writers_cannot_exceed_the_record_limit(device, monkeypatch):
     monkeypatch.setattr(quotas, "MAX_RECORDS_PER_VAULT", 25)
 

@@ -8,8 +8,11 @@ from sqlalchemy import Row, func, select
 from keydue_server import quotas
 from keydue_server.auth import AuthenticatedDevice, raise_unauthorized
 from keydue_server.database import db
-from keydue_server.models import Record
+from keydue_server.models import RECORD_CURSOR_INDEX_NAME, Record
 from keydue_server.vaults.service import lock_vault
+
+# Without it the optimizer may read and sort the whole vault for each page.
+CURSOR_INDEX_HINT = f"FORCE INDEX ({RECORD_CURSOR_INDEX_NAME})"
 
 # id, ciphertext, updated_at, deleted
 RecordRow = Row[str, bytes, int, bool]
@@ -57,6 +60,7 @@ def _find_page_end(vault_id: int, since: int) -> int:
     while True:
         page = (
             select(Record.cursor, Record.byte_count)
+            .with_hint(Record, CURSOR_INDEX_HINT)
             .where(Record.vault_id == vault_id, Record.cursor > since)
             .order_by(Record.cursor)
             .limit(row_limit)
@@ -74,6 +78,7 @@ def _find_page_end(vault_id: int, since: int) -> int:
 def _load_rows(vault_id: int, since: int, page_end: int) -> Sequence[RecordRow]:
     statement = (
         select(Record.id, Record.ciphertext, Record.updated_at, Record.deleted)
+        .with_hint(Record, CURSOR_INDEX_HINT)
         .where(Record.vault_id == vault_id, Record.cursor > since, Record.cursor <= page_end)
         .order_by(Record.cursor)
     )

@@ -1,11 +1,8 @@
 """Writes records and tombstones under the vault lock."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import NamedTuple
-
-from sqlalchemy import delete, select
-from sqlalchemy.exc import IntegrityError
 
 from keydue_server import quotas
 from keydue_server.auth import AuthenticatedDevice
@@ -13,13 +10,20 @@ from keydue_server.clock import get_time_us
 from keydue_server.database import db
 from keydue_server.errors import ApiError, ErrorCode
 from keydue_server.live_updates import commit_and_notify
-from keydue_server.models import Record, Vault
+from keydue_server.models import Vault
 from keydue_server.vaults.service import lock_caller_vault
 
-# Driver SQL, because `insert(Record)` adds a fifth to the time of a batch in per-row processing.
-INSERT_STATEMENT = """
+# Driver SQL, because SQLAlchemy's processing of each parameter adds a fifth to a batch's duration.
+SELECT_VERSIONS_STATEMENT = """
+    SELECT id, updated_at, deleted, byte_count FROM records FORCE INDEX (PRIMARY)
+    WHERE vault_id = %s AND id IN %s
+"""
+UPSERT_STATEMENT = """
     INSERT INTO records (vault_id, `cursor`, id, updated_at, deleted, byte_count, ciphertext)
     VALUES (%s, %s, %s, %s, %s, %s, %s)
+    ON DUPLICATE KEY UPDATE
+        `cursor` = VALUES(`cursor`), updated_at = VALUES(updated_at), deleted = VALUES(deleted),
+        byte_count = VALUES(byte_count), ciphertext = VALUES(ciphertext)
 """
 
 
@@ -68,44 +72,12 @@ def push_record(caller: AuthenticatedDevice, write: RecordWrite) -> None:
 
 def push_records(caller: AuthenticatedDevice, writes: Sequence[RecordWrite]) -> list[Rejection]:
     """Apply `writes` in order, in one transaction, and return those that exceed a quota."""
-    if _try_append_records(caller, writes):
+    if not writes:
         return []
-    db.session.rollback()
-    return _merge_writes(caller, writes)
-
-
-def _try_append_records(caller: AuthenticatedDevice, writes: Sequence[RecordWrite]) -> bool:
-    """Commit the usual batch, new records within the quotas, without looking up their ids.
-
-    Return False for any other batch.
-    """
-    if not writes or any(write.deleted for write in writes):
-        return False
     vault = lock_caller_vault(caller)
-    byte_counts = [len(write.ciphertext) for write in writes]
-    if (
-        max(byte_counts) > quotas.MAX_RECORD_BYTES
-        or vault.byte_count + sum(byte_counts) > quotas.MAX_VAULT_BYTES
-        or vault.record_count + vault.deleted_count + len(writes) > quotas.MAX_RECORDS_PER_VAULT
-    ):
-        return False
-    try:
-        _append_rows(vault, writes)
-    except IntegrityError:
-        return False
-    vault.record_count += len(writes)
-    vault.byte_count += sum(byte_counts)
-    commit_and_notify(caller)
-    return True
-
-
-def _merge_writes(caller: AuthenticatedDevice, writes: Sequence[RecordWrite]) -> list[Rejection]:
-    """Compare each write with the stored version, then commit the accepted ones together."""
-    vault = lock_caller_vault(caller)
-    stored_versions = _load_versions(vault.id, [write.id for write in writes])
-    versions = dict(stored_versions)
+    versions = _load_versions(vault.id, [write.id for write in writes])
     usage = _Usage(vault.record_count, vault.deleted_count, vault.byte_count)
-    accepted_writes: dict[str, RecordWrite] = {}
+    accepted_writes = []
     rejections = []
 
     for write in writes:
@@ -117,16 +89,13 @@ def _merge_writes(caller: AuthenticatedDevice, writes: Sequence[RecordWrite]) ->
             continue
         usage.add_write(write, version)
         versions[write.id] = _Version(write.updated_at, write.deleted, len(write.ciphertext))
-        # An id that repeats in the batch takes the position of its last accepted write.
-        accepted_writes.pop(write.id, None)
-        accepted_writes[write.id] = write
+        accepted_writes.append(write)
 
     if not accepted_writes:
         db.session.rollback()
         return rejections
 
-    _delete_rows(vault.id, accepted_writes.keys() & stored_versions.keys())
-    _append_rows(vault, accepted_writes.values())
+    _upsert_rows(vault, accepted_writes)
     vault.record_count = usage.record_count
     vault.deleted_count = usage.deleted_count
     vault.byte_count = usage.byte_count
@@ -156,24 +125,14 @@ def _check_quotas(write: RecordWrite, replaced: _Version | None, usage: _Usage) 
     return None
 
 
-def _load_versions(vault_id: int, record_ids: Collection[str]) -> dict[str, _Version]:
-    rows = db.session.execute(
-        select(Record.id, Record.updated_at, Record.deleted, Record.byte_count).where(
-            Record.vault_id == vault_id, Record.id.in_(record_ids)
-        )
-    )
-    return {row.id: _Version(row.updated_at, row.deleted, row.byte_count) for row in rows}
+def _load_versions(vault_id: int, record_ids: list[str]) -> dict[str, _Version]:
+    connection = db.session.connection()
+    rows = connection.exec_driver_sql(SELECT_VERSIONS_STATEMENT, (vault_id, record_ids))
+    return {row.id: _Version(row.updated_at, bool(row.deleted), row.byte_count) for row in rows}
 
 
-def _delete_rows(vault_id: int, record_ids: Collection[str]) -> None:
-    if record_ids:
-        db.session.connection().execute(
-            delete(Record).where(Record.vault_id == vault_id, Record.id.in_(record_ids))
-        )
-
-
-def _append_rows(vault: Vault, writes: Collection[RecordWrite]) -> None:
-    """Insert `writes` after `vault.last_cursor`, and advance it.
+def _upsert_rows(vault: Vault, writes: Sequence[RecordWrite]) -> None:
+    """Store `writes` with cursors after `vault.last_cursor`, and advance it.
 
     Cursors follow the clock, so that writes after a database restore still sort after the
     cursors that devices received before it.
@@ -184,5 +143,5 @@ def _append_rows(vault: Vault, writes: Collection[RecordWrite]) -> None:
         (vault_id, cursor, record_id, updated_at, deleted, len(ciphertext), ciphertext)
         for cursor, (record_id, ciphertext, updated_at, deleted) in enumerate(writes, first_cursor)
     ]
-    db.session.connection().exec_driver_sql(INSERT_STATEMENT, rows)
+    db.session.connection().exec_driver_sql(UPSERT_STATEMENT, rows)
     vault.last_cursor = first_cursor + len(writes) - 1

@@ -67,10 +67,10 @@ def upgrade() -> None:
     op.create_table(
         "records",
         sa.Column("vault_id", sa.BigInteger(), nullable=False),
-        sa.Column("cursor", sa.BigInteger(), nullable=False),
         sa.Column(
             "id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
         ),
+        sa.Column("cursor", sa.BigInteger(), nullable=False),
         sa.Column("updated_at", sa.BigInteger(), nullable=False),
         sa.Column("deleted", sa.Boolean(), nullable=False),
         sa.Column("byte_count", sa.Integer(), nullable=False),
@@ -78,11 +78,13 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["vault_id"], ["vaults.id"], name=op.f("fk_records_vault_id"), ondelete="CASCADE"
         ),
-        sa.PrimaryKeyConstraint("vault_id", "cursor"),
-        sa.UniqueConstraint("vault_id", "id", name=op.f("uq_records_vault_id_id")),
+        sa.PrimaryKeyConstraint("vault_id", "id"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
         mysql_engine="InnoDB",
+    )
+    op.create_index(
+        "ix_records_cursor", "records", ["vault_id", "cursor", "byte_count"], unique=False
     )
     op.create_table(
         "recovery_slots",
