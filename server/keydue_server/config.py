@@ -7,6 +7,13 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import URL, make_url
 from sqlalchemy.exc import ArgumentError
 
+# Short, because a request waits for Redis but succeeds without it.
+REDIS_TIMEOUT_SECONDS = 1
+REDIS_OPTIONS = {
+    "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+    "socket_timeout": REDIS_TIMEOUT_SECONDS,
+}
+
 
 class Settings(BaseSettings):
     # Validation errors omit their input because DATABASE_URL and REDIS_URL hold passwords.

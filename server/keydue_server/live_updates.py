@@ -4,15 +4,16 @@ from collections.abc import Iterable
 
 from flask import Flask, request
 from flask_socketio import SocketIO, disconnect
+from socketio import RedisManager
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 from sqlalchemy import select
 
-from keydue_server import quotas
 from keydue_server.auth import AuthenticatedDevice, authenticate_device
-from keydue_server.config import Settings
+from keydue_server.config import REDIS_OPTIONS, Settings
 from keydue_server.database import UNAVAILABLE_ERRORS, db
 from keydue_server.errors import ErrorCode
 from keydue_server.models import Device
+from keydue_server.websocket_middleware import WebSocketMiddleware
 
 CHANGED_EVENT = "changed"
 
@@ -20,16 +21,17 @@ socketio = SocketIO()
 
 
 def init_live_updates(app: Flask, settings: Settings) -> None:
+    redis_url = settings.redis_url
     socketio.init_app(  # type: ignore[call-arg]  # The stubs omit `transports`.
         app,
         async_mode="gevent",
-        message_queue=settings.redis_url,
+        client_manager=RedisManager(redis_url, redis_options=REDIS_OPTIONS) if redis_url else None,
         # Long polling would need sticky sessions.
         transports=["websocket"],
         # No Origin check: the credential is an explicit token, which no browser attaches itself.
         cors_allowed_origins=[],
-        max_http_buffer_size=quotas.MAX_SOCKET_MESSAGE_BYTES,
     )
+    app.wsgi_app = WebSocketMiddleware(app.wsgi_app)  # type: ignore[method-assign]
 
 
 @socketio.on("connect")
@@ -64,8 +66,9 @@ def commit_and_notify(caller: AuthenticatedDevice) -> None:
         )
     ).all()
     db.session.commit()
-    for socket_id in socket_ids:
-        socketio.emit(CHANGED_EVENT, to=socket_id)
+    # An empty `to` would broadcast to every vault.
+    if socket_ids:
+        socketio.emit(CHANGED_EVENT, to=socket_ids)  # type: ignore[arg-type]  # The stubs omit lists.
 
 
 def disconnect_sockets(socket_ids: Iterable[str | None]) -> None:

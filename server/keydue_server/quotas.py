@@ -6,7 +6,8 @@ GIB = 1024 * MIB
 
 MAX_BODY_BYTES = 64 * KIB
 MAX_RECORDS_BODY_BYTES = 8 * MIB
-MAX_SOCKET_MESSAGE_BYTES = 4 * KIB
+# Per connection. A device sends only its token and heartbeats, which reach this after 16 hours.
+MAX_SOCKET_RECEIVED_BYTES = 16 * KIB
 
 MAX_RECORD_BYTES = 1 * MIB
 MAX_WRAPPED_KEY_BYTES = 4 * KIB

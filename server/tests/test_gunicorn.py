@@ -3,16 +3,27 @@
 import os
 import subprocess
 import sys
+from contextlib import closing
+from socket import create_server
 from threading import Event
 
 import pytest
 import requests
 import socketio
+import websocket
 
 from dev.server_process import SERVER_DIRECTORY, start_server
+from tests.support.devices import pair_device
 from tests.support.values import build_record
 
 TIMEOUT_SECONDS = 20
+WEBSOCKET_PATH = "/socket.io/?EIO=4&transport=websocket"
+HANDSHAKE_HEADERS = {
+    "Connection": "Upgrade",
+    "Upgrade": "websocket",
+    "Sec-WebSocket-Version": "13",
+    "Sec-WebSocket-Key": "dGhlIHNhbXBsZSBub25jZQ==",
+}
 
 
 @pytest.fixture(scope="module")
@@ -34,6 +45,12 @@ def connect_socket(socket, server, token):
     socket.connect(
         server.url, auth={"token": token}, transports=["websocket"], wait_timeout=TIMEOUT_SECONDS
     )
+
+
+def open_websocket(server, **options):
+    """Open a WebSocket without Socket.IO's authentication."""
+    url = f"ws://127.0.0.1:{server.port}{WEBSOCKET_PATH}"
+    return closing(websocket.create_connection(url, timeout=TIMEOUT_SECONDS, **options))
 
 
 def send_request(server, device, method, path, **options):
@@ -71,6 +88,54 @@ def test_an_unknown_token_is_refused_as_unauthorized(server, socket):
         connect_socket(socket, server, "A" * 43)
 
     assert errors == [{"message": "unauthorized"}]
+
+
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [
+        ("Connection", "close"),
+        ("Upgrade", None),
+        ("Sec-WebSocket-Version", "8"),
+        ("Sec-WebSocket-Key", None),
+        ("Sec-WebSocket-Protocol", "é"),
+    ],
+)
+def test_a_malformed_handshake_is_an_invalid_request(server, name, value):
+    headers = HANDSHAKE_HEADERS | {name: value}
+
+    response = requests.get(server.url + WEBSOCKET_PATH, headers=headers, timeout=TIMEOUT_SECONDS)
+
+    assert (response.status_code, response.json()["code"]) == (400, "invalid_request")
+
+
+def test_an_unfinished_message_over_16_kib_closes_the_websocket(server):
+    fragment = websocket.ABNF.create_frame("a" * 16_385, websocket.ABNF.OPCODE_TEXT, fin=0)
+    with open_websocket(server) as connection:
+        connection.recv()  # Engine.IO's open packet.
+
+        connection.send_frame(fragment)
+
+        with pytest.raises((websocket.WebSocketConnectionClosedException, ConnectionResetError)):
+            connection.recv()
+
+
+def test_websocket_compression_is_declined(server):
+    offer = {"Sec-WebSocket-Extensions": "permessage-deflate"}
+    with open_websocket(server, header=offer) as connection:
+        assert "sec-websocket-extensions" not in connection.getheaders()
+
+
+def test_a_push_succeeds_while_redis_does_not_respond(database_url, device):
+    for _ in range(3):
+        pair_device(device).connect_socket()
+    with create_server(("127.0.0.1", 0)) as unresponsive_socket:
+        redis_url = f"redis://127.0.0.1:{unresponsive_socket.getsockname()[1]}/0"
+        environment = {"DATABASE_URL": database_url, "REDIS_URL": redis_url}
+        with start_server("gunicorn", environment) as server:
+            body = {"records": [build_record()]}
+            response = send_request(server, device, "PUT", "/records", json=body)
+
+    assert response.json() == {"rejected": []}
 
 
 def test_a_chunked_body_cannot_bypass_the_size_limit(server, device):

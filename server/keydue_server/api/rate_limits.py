@@ -8,11 +8,10 @@ from flask import Flask, request
 from flask_limiter import Limiter
 
 from keydue_server.auth import get_current_device
-from keydue_server.config import Settings, get_settings
+from keydue_server.config import REDIS_OPTIONS, Settings, get_settings
 
 # One subscriber controls a whole /64.
 IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
-REDIS_TIMEOUT_SECONDS = 1
 
 
 def get_address_key() -> str:
@@ -53,8 +52,5 @@ def get_retry_after_seconds() -> int:
 
 def init_rate_limits(app: Flask, settings: Settings) -> None:
     app.config["RATELIMIT_STORAGE_URI"] = settings.redis_url or "memory://"
-    app.config["RATELIMIT_STORAGE_OPTIONS"] = {
-        "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
-        "socket_timeout": REDIS_TIMEOUT_SECONDS,
-    }
+    app.config["RATELIMIT_STORAGE_OPTIONS"] = REDIS_OPTIONS
     limiter.init_app(app)

@@ -1,6 +1,9 @@
-# The part of python-socketio that the benchmarks use. The package has no type annotations.
+# The part of python-socketio that the project uses. The package has no type annotations.
 
-from collections.abc import Callable
+from collections.abc import Callable, Mapping
+
+class RedisManager:
+    def __init__(self, url: str, *, redis_options: Mapping[str, object] = ...) -> None: ...
 
 class Client:
     connected: bool
