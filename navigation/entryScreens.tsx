@@ -6,6 +6,7 @@ import { EntryDetailScreen } from "@/features/entries/EntryDetailScreen";
 import { EntryEditorScreen } from "@/features/entries/EntryEditorScreen";
 import { TemplatePickerScreen } from "@/features/entries/TemplatePickerScreen";
 import { VaultScreen } from "@/features/entries/VaultScreen";
+import { AdBanner } from "@/features/premium/AdBanner";
 import { RecoveryKeyPrompt } from "@/features/recovery/RecoveryKeyPrompt";
 import { LinkedSubscriptions } from "@/features/subscriptions/LinkedSubscriptions";
 
@@ -21,7 +22,7 @@ const vaultPrompt = (
 );
 
 export function VaultTab(): ReactNode {
-  return <VaultScreen prompt={vaultPrompt} />;
+  return <VaultScreen prompt={vaultPrompt} adBanner={<AdBanner />} />;
 }
 
 export const entryScreens = (

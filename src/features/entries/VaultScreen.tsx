@@ -36,6 +36,8 @@ import { groupByFavorite, type VaultRow } from "./vaultRows";
 interface VaultScreenProps {
   /** At most one banner of another feature. It is shown above the unfiltered list. */
   prompt: ReactNode;
+  /** Shown below the unfiltered list, so never beside two-factor codes. */
+  adBanner: ReactNode;
 }
 
 function DamagedRecordsBanner(): ReactNode {
@@ -81,7 +83,7 @@ function useEntryCountText(count: number): string {
     : t("entries.vault.count", { count });
 }
 
-export function VaultScreen({ prompt }: VaultScreenProps): ReactNode {
+export function VaultScreen({ prompt, adBanner }: VaultScreenProps): ReactNode {
   const { t } = useTranslation();
   const { session, vault } = useStores();
   const navigation = useAppNavigation();
@@ -94,6 +96,7 @@ export function VaultScreen({ prompt }: VaultScreenProps): ReactNode {
   const menuEntry = useItem<Entry>(menuEntryId);
   const hasEntries = entries.length > 0;
   const isSearching = query.trim() !== "";
+  const isUnfiltered = !isSearching && filter.kind === "all";
   const rows = useMemo(() => (isSearching ? matches : groupByFavorite(matches)), [isSearching, matches]);
   const openEntry = useCallback(
     (entryId: string) => navigation.navigate("EntryDetail", { entryId }),
@@ -130,7 +133,7 @@ export function VaultScreen({ prompt }: VaultScreenProps): ReactNode {
         <>
           <SearchBar label={t("entries.search.vault")} value={query} onChangeText={setQuery} />
           <FilterChips entries={entries} filter={filter} onChange={setFilter} />
-          {!isSearching && filter.kind === "all" && prompt}
+          {isUnfiltered && prompt}
           {matches.length === 0 && (
             <NoResults
               query={query.trim()}
@@ -166,6 +169,7 @@ export function VaultScreen({ prompt }: VaultScreenProps): ReactNode {
         subtitle={hasEntries ? countText : undefined}
         actions={headerActions}
         listHeader={listHeader}
+        listFooter={hasEntries && isUnfiltered && !selectedIds && adBanner}
         footer={selectionBar}
         floatingAction={selectedIds ? undefined : addAction}
         data={rows}
