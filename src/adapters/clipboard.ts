@@ -1,11 +1,11 @@
-import { getStringAsync, setStringAsync } from "expo-clipboard";
+import { getStringAsync } from "expo-clipboard";
 
 import type { Clipboard } from "@/services/clipboard";
 
+import { KeyduePrivacy } from "../../modules/keydue-privacy";
+
 export const clipboard: Clipboard = {
-  async copySecret(text, expiryMs) {
-    await setStringAsync(text);
-    setTimeout(() => void setStringAsync(""), expiryMs);
-  },
+  // expo-clipboard can neither mark text as sensitive nor expire it.
+  copySecret: (text, expiryMs) => KeyduePrivacy.copySecret(text, expiryMs),
   readText: getStringAsync,
 };
