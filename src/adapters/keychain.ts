@@ -2,10 +2,12 @@ import * as SecureStore from "expo-secure-store";
 
 import type { KeyValueStorage } from "@/services/keyValueStorage";
 
+import { KeydueAutofill } from "../../modules/keydue-autofill";
+
 /** The iOS autofill extension reads the same items through `accessGroup`. */
 export const KEYCHAIN_OPTIONS: SecureStore.SecureStoreOptions = {
   keychainService: "keydue",
-  accessGroup: "group.app.keydue",
+  accessGroup: KeydueAutofill.appGroupId,
   keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY,
 };
 

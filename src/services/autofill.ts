@@ -15,7 +15,7 @@ export interface AutofillExtension {
   writeSnapshot: (envelope: Uint8Array) => Promise<void>;
   /** Succeeds when there is no snapshot. */
   deleteSnapshot: () => Promise<void>;
-  /** Replaces the unencrypted language, theme and strings that the extension needs before unlock. */
+  /** Replaces the unencrypted language and theme that the extension needs before unlock. */
   writeConfiguration: (json: string) => Promise<void>;
   /** Replaces all QuickType suggestions. Does nothing while the extension is turned off. */
   replaceIdentities: (identities: CredentialIdentity[]) => Promise<void>;

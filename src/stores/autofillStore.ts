@@ -22,18 +22,14 @@ export interface AutofillStore extends ReadonlyStore<AutofillState> {
   dismissPrompt: () => void;
 }
 
-/** Gives the iOS extension the app's language, theme and strings, at launch and whenever they change. */
+/** Gives the iOS extension the app's language and theme, at launch and whenever they change. */
 function startConfigurationUpdates(
   extension: AutofillExtension,
   { locale: { i18n }, settings }: CoreStores,
 ): void {
   function writeConfiguration(): void {
-    const { language } = i18n;
-    const getStrings = (key: string): object => i18n.getResource(language, "translation", key) as object;
-    const strings = { ...getStrings("autofill.picker"), ...getStrings("autofill.extension") };
-    extension
-      .writeConfiguration(JSON.stringify({ language, theme: settings.getState().theme, strings }))
-      .catch(ignoreError);
+    const configuration = { language: i18n.language, theme: settings.getState().theme };
+    extension.writeConfiguration(JSON.stringify(configuration)).catch(ignoreError);
   }
 
   i18n.on("languageChanged", writeConfiguration);

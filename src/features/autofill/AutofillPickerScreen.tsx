@@ -18,7 +18,7 @@ function LockedScreen({ target }: { target: AutofillTarget }): ReactNode {
   const { t } = useTranslation();
   const header = usePickerHeader(target);
   return (
-    <ScreenLayout title={t("autofill.extension.lockedTitle")} {...header}>
+    <ScreenLayout title={t("lock.title")} {...header}>
       <UnlockPanel />
     </ScreenLayout>
   );
