@@ -1,5 +1,5 @@
-import { copyFile, readdir, readFile } from "node:fs/promises";
-import { dirname, join } from "node:path";
+import { mkdir, readFile, writeFile } from "node:fs/promises";
+import { join } from "node:path";
 
 import {
   AndroidConfig,
@@ -11,9 +11,11 @@ import {
   XML,
 } from "expo/config-plugins";
 
+import { listTranslations } from "./translations";
+
 const ACTIVITY_DIRECTORY = "plugins/native/android";
 const ACTIVITY_FILE_NAMES = ["AutofillActivity.kt", "SharedHostActivity.kt"];
-const LOCALES_DIRECTORY = "src/i18n/locales";
+const SOURCE_DIRECTORY = "android/app/src/main/java";
 const ACTIVITY_NAME = ".AutofillActivity";
 const SERVICE_NAME = "app.keydue.autofill.KeydueAutofillService";
 const LAUNCHER_CATEGORY = "android.intent.category.LAUNCHER";
@@ -79,10 +81,13 @@ const withSharedHostMainActivity: ConfigPlugin = (config) =>
     return mod;
   });
 
-async function copyActivities(projectRoot: string): Promise<void> {
-  const outputDirectory = dirname(AndroidConfig.Paths.getProjectFilePath(projectRoot, "MainActivity"));
+/** The activities join MainActivity's package, where they find BuildConfig. */
+async function copyActivities(projectRoot: string, packageName: string): Promise<void> {
+  const outputDirectory = join(projectRoot, SOURCE_DIRECTORY, ...packageName.split("."));
+  await mkdir(outputDirectory, { recursive: true });
   for (const fileName of ACTIVITY_FILE_NAMES) {
-    await copyFile(join(projectRoot, ACTIVITY_DIRECTORY, fileName), join(outputDirectory, fileName));
+    const source = await readFile(join(projectRoot, ACTIVITY_DIRECTORY, fileName), "utf8");
+    await writeFile(join(outputDirectory, fileName), source.replace(/^package .+/, `package ${packageName}`));
   }
 }
 
@@ -93,19 +98,16 @@ function getValuesDirectoryName(language: string): string {
   return `values-b+${language.replace("-", "+")}`;
 }
 
-/** The suggestion is shown before JavaScript starts, so the strings under `autofill.native` become resources. */
+/** The suggestion is shown before JavaScript starts, so its label is a resource. */
 async function writeStringResources(projectRoot: string): Promise<void> {
-  const localesDirectory = join(projectRoot, LOCALES_DIRECTORY);
   const resourceDirectory = await AndroidConfig.Paths.getResourceFolderAsync(projectRoot);
-  const directoryEntries = await readdir(localesDirectory, { withFileTypes: true });
-  for (const { name: language } of directoryEntries.filter((entry) => entry.isDirectory())) {
-    const json = await readFile(join(localesDirectory, language, "autofill.json"), "utf8");
-    const { native } = JSON.parse(json) as { native: Record<string, string> };
-    const strings = Object.entries(native).map(([key, value]) =>
-      AndroidConfig.Resources.buildResourceItem({ name: `keydue_autofill_${key}`, value }),
-    );
+  for (const { language, messages } of listTranslations()) {
+    const suggestion = AndroidConfig.Resources.buildResourceItem({
+      name: "keydue_autofill_suggestion",
+      value: messages.autofill.native.suggestion,
+    });
     const path = join(resourceDirectory, getValuesDirectoryName(language), "autofill_strings.xml");
-    await XML.writeXMLAsync({ path, xml: { resources: { string: strings } } });
+    await XML.writeXMLAsync({ path, xml: { resources: { string: [suggestion] } } });
   }
 }
 
@@ -113,7 +115,8 @@ const withGeneratedFiles: ConfigPlugin = (config) =>
   withDangerousMod(config, [
     "android",
     async (mod) => {
-      await copyActivities(mod.modRequest.projectRoot);
+      if (!mod.android?.package) throw new Error("android.package is not set in app.config.ts");
+      await copyActivities(mod.modRequest.projectRoot, mod.android.package);
       await writeStringResources(mod.modRequest.projectRoot);
       return mod;
     },
