@@ -157,12 +157,17 @@ describe("export then import", () => {
       notes: text,
       trialEndDate: fc.option(isoDate),
       endDate: fc.option(isoDate),
+      cancellationDate: fc.option(isoDate),
       priceChanges: fc.array(fc.record({ effectiveDate: isoDate, amount }), { maxLength: 1 }),
       createdAt: timestamp,
     });
 
+    const subscription = values.map((fields) =>
+      buildSubscription(fields.active ? { ...fields, cancellationDate: null } : fields),
+    );
+
     return fc.assert(
-      fc.asyncProperty(fc.array(values.map(buildSubscription), { minLength: 1 }), async (subscriptions) => {
+      fc.asyncProperty(fc.array(subscription, { minLength: 1 }), async (subscriptions) => {
         const bytes = exportSubscriptionsCsv(subscriptions, [category], entries);
 
         expect(await importExport(bytes, { entries, categories: [category] })).toEqual(

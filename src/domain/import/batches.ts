@@ -1,4 +1,4 @@
-export const BATCH_SIZE = 1000;
+const BATCH_SIZE = 1000;
 
 /** Receives a fraction from 0 to 1. It is awaited between batches, which lets the UI render. */
 export type ReportProgress = (fraction: number) => Promise<void> | void;

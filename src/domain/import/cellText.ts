@@ -7,8 +7,8 @@ const TRUE_PATTERN =
 const FALSE_PATTERN =
   /^(?:0|n|f|false|no|off|inactive|disabled|paused|cancell?ed|expired|ended|falsch|nein|inaktiv|gekundigt|faux|non|nao|falso|nee|nej|nie|hayir)$/;
 const URL_PATTERN = /^(?:[a-z][a-z\d+.-]*:\/\/\S|(?:(?:[a-z\d-]+\.)+[a-z]{2,}|\d+(?:\.\d+){3})(?:[:/]|$))/i;
-/** LastPass writes these for a secure note and for a login without a URL. */
-const PLACEHOLDER_URL_PATTERN = /^https?:\/\/(?:sn)?$/;
+/** What LastPass and Blur write for an entry without a URL. */
+const PLACEHOLDER_URL_PATTERN = /^(?:https?:\/\/(?:sn)?|undefined)$/;
 
 export function parseBoolean(text: string): boolean | null {
   // A spreadsheet can save 1 as "1.0".

@@ -21,6 +21,15 @@ export interface Cell<Field> {
 }
 export type EntryCell = Cell<EntryField>;
 
+const BOOKKEEPING_FIELDS = new Set<EntryField | null>([
+  "createdAt",
+  "modifiedAt",
+  "deleted",
+  "flag",
+  "identifier",
+  "metadata",
+]);
+
 /** Also removes a remark in parentheses, as in "Price (EUR)". */
 export function normalizeLabel(label: string): string {
   return foldText(label).replace(/\([^()]*\)|[\s\u200b!"#$'*./:?_’-]/g, "");
@@ -50,6 +59,14 @@ export function createEntryCell(label: string, value: string): EntryCell {
 /** The cell becomes a custom field even when `label` is an alias. */
 export function createCustomCell(label: string, value: string, isHidden?: boolean): EntryCell {
   return { column: { label, field: null, rank: 0 }, value, isHidden };
+}
+
+/** For a `label` that the user may have chosen, so that "Scope" or "Trash" is not read as bookkeeping. */
+export function createUserLabeledCell(label: string, value: string, isHidden?: boolean): EntryCell {
+  const column = resolveEntryColumn(label);
+  return BOOKKEEPING_FIELDS.has(column.field)
+    ? createCustomCell(label, value, isHidden)
+    : { column, value, isHidden };
 }
 
 /** Omits empty values. */

@@ -20,7 +20,7 @@ interface CsvLayout {
 const DELIMITERS = [",", ";", "\t", "|"];
 const SAMPLE_LENGTH = 20_000;
 const SAMPLE_ROW_COUNT = 30;
-/** Finding the end of each unclosed quote can scan the rest of the file. */
+/** Each unclosed quote costs a batch, and a file with this many is not CSV. */
 const MAX_UNCLOSED_QUOTE_COUNT = 200;
 const KEEPASS_LABELS = ["account", "loginname", "password", "website", "comments"];
 
@@ -133,7 +133,7 @@ export async function parseCsvTable(fileText: string, reportProgress: ReportProg
   const rows: CsvRow[] = [];
   let unclosedQuoteCount = 0;
   for (const batch of parseCsvBatches(csvText, delimiter)) {
-    rows.push(...batch.rows.filter(isDataRow));
+    for (const row of batch.rows.filter(isDataRow)) rows.push(row);
     if (batch.rows.at(-1)?.hasUnclosedQuote) unclosedQuoteCount += 1;
     if (unclosedQuoteCount > MAX_UNCLOSED_QUOTE_COUNT) throw new FileRejectedError("damaged");
     if (rows.length > MAX_IMPORT_ROW_COUNT) throw new FileRejectedError("tooLarge");

@@ -7,10 +7,10 @@ import type { EntryRow, ImportRow, SubscriptionRow } from "./importResult";
 
 type EntryValues = EntryRow["values"];
 
-/** Entries can be duplicates only when their keys are equal. */
+/** Entries can be duplicates only when their keys are equal. Exporters title the same login differently. */
 function getEntryKey({ type, title, username, password, urls, notes, fields }: EntryValues): string {
   if (type !== "login")
-    return [type, password, notes, ...Object.values(fields).filter(Boolean).sort()].join("\n");
+    return [type, title, password, notes, ...Object.values(fields).filter(Boolean).sort()].join("\n");
   return [type, username, password, urls[0] ? getSiteName(urls[0]) : foldText(title)].join("\n");
 }
 
@@ -18,13 +18,12 @@ function getSubscriptionKey({ name, amount, currency, cycle }: SubscriptionRow["
   return [foldText(name), Number(amount), currency, cycle].join("\n");
 }
 
-/** True when importing `values` would add nothing to `entry`. Exporters title the same login differently. */
+/** True when importing `values` would add nothing to `entry`. */
 function containsValues(entry: Entry, values: EntryValues): boolean {
   return (
-    (values.type === "login" || entry.title === values.title) &&
     entry.notes.includes(values.notes) &&
     (!values.totpSecret || entry.totpSecret === values.totpSecret) &&
-    values.urls.slice(1).every((url) => entry.urls.includes(url)) &&
+    values.urls.slice(values.type === "login" ? 1 : 0).every((url) => entry.urls.includes(url)) &&
     values.customFields.every(({ value }) => entry.customFields.some((field) => field.value === value))
   );
 }

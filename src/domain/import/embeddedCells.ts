@@ -1,9 +1,15 @@
-import { createCustomCell, createEntryCell, type EntryCell } from "./columns";
+import {
+  createCustomCell,
+  createEntryCell,
+  createUserLabeledCell,
+  type EntryCell,
+  resolveEntryColumn,
+} from "./columns";
 import { formatJsonValue, isJsonObject, type JsonObject, parseJsonArray } from "./jsonValue";
 
 const BITWARDEN_HIDDEN_FIELD_TYPE = 1;
-/** Enpass lists a login's own values among its fields, under these types. */
-const LOGIN_FIELD_TYPES = new Set(["username", "email", "password", "url", "totp"]);
+/** Enpass lists the main values of a login or a card among its fields, under these types. */
+const MAIN_FIELD_TYPE_PATTERN = /^(?:username|email|password|url|totp|cc(?:Name|Number|Expiry|Cvc|Pin))$/;
 
 /** Splits each line at its first `separator`. A line without one continues the previous value. */
 export function parseLabeledLines(text: string, separator: string): [label: string, value: string][] {
@@ -22,9 +28,11 @@ export function parseLabeledLines(text: string, separator: string): [label: stri
 /** Reads a field of the form `{name or label, value, type}`. */
 export function createFieldCell({ name, label, value, type, sensitive }: JsonObject): EntryCell {
   const text = formatJsonValue(value);
-  if (typeof type === "string" && LOGIN_FIELD_TYPES.has(type)) return createEntryCell(type, text);
+  const fieldName = formatJsonValue(name ?? label);
+  if (typeof type === "string" && MAIN_FIELD_TYPE_PATTERN.test(type))
+    return { column: { ...resolveEntryColumn(type), label: fieldName || type }, value: text };
   const isHidden = type === BITWARDEN_HIDDEN_FIELD_TYPE || type === "hidden" || Boolean(sensitive);
-  return createCustomCell(formatJsonValue(name ?? label), text, isHidden);
+  return createCustomCell(fieldName, text, isHidden);
 }
 
 function expandCustomFields(text: string): EntryCell[] {
@@ -44,7 +52,7 @@ function expandTypedNote(text: string): EntryCell[] {
     .filter(([label, value]) => label !== "Language" && !/^,+$/.test(value))
     // "Title" is an honorific here, and "Name" is a person.
     .map(([label, value]) =>
-      (/^(?:Title|Name)$/.test(label) ? createCustomCell : createEntryCell)(label, value),
+      (/^(?:Title|Name)$/.test(label) ? createCustomCell : createUserLabeledCell)(label, value),
     );
   return [...cells, createEntryCell("Notes", notesMatch?.[1] ?? "")];
 }

@@ -23,6 +23,10 @@ const SECRET_FIELDS = new Set<EntryField | null>([
 const UUID_PATTERN = /^\{?[\da-f-]{32,36}\}?$/i;
 const SECRET_LABEL_PATTERN = /pass|pwd|pin\b|secret|key|token|recovery|hidden|answer|iban|account.?number/i;
 
+/** What a spreadsheet makes of "=abc", of a long number and of a character in another encoding. */
+const ALTERED_VALUE_PATTERN =
+  /^#¿?[A-Z]{2,6}\?$|^#(?:ERROR|REF|VALUE)!$|^Err:\d{3}$|^\d(?:[.,]\d+)?E\+\d{2}$|\ufffd/;
+
 /** The host of a site or the package of an app. Other text is returned unchanged. */
 export function getSiteName(url: string): string {
   const site = parseSiteUrl(url);
@@ -36,13 +40,20 @@ function parseTotpParameters(text: string): TotpParameters | null {
   return result.status === "valid" ? result.parameters : null;
 }
 
+function takeUrls(pool: EntryCellPool): string[] {
+  const urlTexts = pool.takeAllValues("url");
+  // "Address" can also mean a web address.
+  if (/^https?:\/\//.test(pool.peekValue("address"))) urlTexts.push(pool.takeValue("address"));
+  return [...new Set(urlTexts.flatMap(parseUrls))];
+}
+
 /** Without a folder the first tag is the category. Several tags also remain as a custom field. */
 function takeCategoryName(pool: EntryCellPool): string {
   const folderPath = pool.takeValue("category");
   const tagsText = pool.peekValue("tags");
   if (folderPath) return normalizeFolderPath(folderPath);
-  if (tagsText === "" || tagsText.startsWith("{")) return "";
-  const [firstTag = "", ...otherTags] = tagsText.replace(/^\[|\]$/g, "").split(/[;,]/);
+  if (tagsText === "" || tagsText.includes("{")) return "";
+  const [firstTag = "", ...otherTags] = tagsText.replace(/^\[|\]$|"/g, "").split(/[;,]/);
   if (otherTags.length === 0) pool.takeValue("tags");
   return normalizeFolderPath(firstTag);
 }
@@ -90,10 +101,12 @@ export function createEntryRow(rowNumber: number, cells: EntryCell[]): EntryRow 
   const isLogin = type === "login";
   const username = isLogin ? pool.takeValue("username") || pool.takeValue("email") : "";
   const password = isLogin || type === "wifi" ? pool.takeValue("password") : "";
-  const urls = [...new Set(pool.takeAllValues("url").flatMap(parseUrls))];
+  const urls = takeUrls(pool);
   const totpParameters = isLogin ? pool.takeParsedValue("totp", parseTotpParameters) : null;
   const warnings: RowWarning[] = !totpParameters && pool.peekValue("totp") ? ["invalidTotp"] : [];
   const fields = takeTemplateFields(pool, type);
+  if ([username, password, fields.cardNumber].some((value) => value && ALTERED_VALUE_PATTERN.test(value)))
+    warnings.push("alteredValue");
   const title =
     pool.takeValue("title").trim() ||
     (urls[0] ? getSiteName(urls[0]) : (fields.cardholderName ?? fields.fullName ?? fields.ssid ?? username));

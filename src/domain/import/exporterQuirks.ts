@@ -1,9 +1,11 @@
 import {
   createCustomCell,
   createEntryCell,
+  createUserLabeledCell,
   type EntryCell,
   type EntryField,
   normalizeLabel,
+  resolveEntryColumn,
 } from "./columns";
 import type { CsvRow } from "./csvRows";
 import { type CsvTable, hasLabels } from "./csvTable";
@@ -100,18 +102,18 @@ const PROTON_PASS_QUIRK: ExporterQuirk = {
 };
 
 /** A form field is `name,id,caption,type,value`, or `name:type:value` in older files. */
-function readRoboFormField(text: string): EntryCell[] {
+function readRoboFormField(text: string): EntryCell {
   const match =
     /^([^,]*),[^,]*,[^,]*,([a-z]{3}),([^]*)$/.exec(text) ?? /^([^:]*):([a-z]{3}):([^]*)$/.exec(text);
   const [, name = "", type, value = text] = match ?? [];
-  // These two repeat the `Login` and `Pwd` columns.
-  if (name === "User ID$" || name === "Password$") return [];
-  if (name === "TOTP KEY$") return [createEntryCell("TOTP key", value)];
-  return [createCustomCell(name.replace(/\$$/, ""), value, type === "pwd")];
+  const label = name.replace(/\$$/, "");
+  if (!/^(?:User ID|Password|TOTP KEY)\$$/.test(name)) return createCustomCell(label, value, type === "pwd");
+  // The rank lets the `Login` and `Pwd` columns win, which these fields usually repeat.
+  return { column: { ...resolveEntryColumn(label), rank: Number.MAX_SAFE_INTEGER }, value };
 }
 
 const ROBOFORM_QUIRK: ExporterQuirk = {
-  readExtraCells: (values) => values.flatMap(readRoboFormField),
+  readExtraCells: (values) => values.map(readRoboFormField),
   rewriteCells: (cells) =>
     mapValues(cells, ["username", "password"], (value) => value.replace(/^'(?=['@=+-])/, "")).flatMap(
       (cell) =>
@@ -125,7 +127,7 @@ const ZOHO_QUIRK: ExporterQuirk = {
   rewriteCells: (cells) =>
     cells.flatMap((cell) =>
       normalizeLabel(cell.column.label) === "secretdata"
-        ? parseLabeledLines(cell.value, ":").map(([label, value]) => createEntryCell(label, value))
+        ? parseLabeledLines(cell.value, ":").map(([label, value]) => createUserLabeledCell(label, value))
         : cell,
     ),
 };

@@ -98,6 +98,14 @@ test.each([
     { username: "corp\\mia", password: 'p"q\\' },
   ],
   [
+    "KeePass: the optional group and time columns are read",
+    [
+      '"Password Groups","Account","Login Name","Password","Web Site","Comments","Last Access","Last Modification"',
+      '"Work","Alder","mia","pw","","","2026-06-01T00:00:00Z","2026-05-01T00:00:00Z"',
+    ],
+    { categoryName: "Work", passwordChangedAt: 1777593600000, customFields: [] },
+  ],
+  [
     "KeePassXC: the root group is not part of the category",
     [KEEPASSXC_HEADER, "Passwords/Work,Alder,mia,pw,,,,0,2026-05-01T00:00:00Z,2025-05-01T00:00:00Z"],
     { categoryName: "Work", passwordChangedAt: 1777593600000, customFields: [] },
@@ -183,6 +191,26 @@ test.each([
     { totpSecret: SECRET, customFields: [{ name: "Branch", value: "N,2" }] },
   ],
   [
+    "RoboForm: a form password that differs from the Pwd column is kept",
+    [ROBOFORM_HEADER, 'Alder,,,mia,pw,,,"Password$,,,pwd,other"'],
+    { password: "pw", customFields: [{ name: "Password", value: "other", isHidden: true }] },
+  ],
+  [
+    "LastPass: a line of a typed note is kept when its label resembles bookkeeping",
+    [LASTPASS_HEADER, 'http://sn,,,,"NoteType:Custom_1\nScope:read\nNotes:",API,,0'],
+    { customFields: [{ name: "NoteType" }, { name: "Scope", value: "read" }] },
+  ],
+  [
+    "Keeper: a pair is kept when its label resembles bookkeeping",
+    [`,Alder,mia,pw,https://a.example,,,ID,${"0a".repeat(16)},Trash,Tuesday`],
+    {
+      customFields: [
+        { name: "ID", value: "0a".repeat(16) },
+        { name: "Trash", value: "Tuesday" },
+      ],
+    },
+  ],
+  [
     "Keeper: fixed cells precede the pairs",
     [`Work,Alder,mia,pw,https://a.example,,,TFC:Keeper,otpauth://totp/a?secret=${SECRET},Branch,North`],
     {
@@ -235,6 +263,21 @@ test.each([
     { type: "card", customFields: [{ name: "Type", value: "Visa" }] },
   ],
   [
+    "Blur: the domain undefined is no URL",
+    ["domain,label,username,password", "undefined,Alder,mia,pw"],
+    { urls: [] },
+  ],
+  [
+    "an unknown exporter: an address can be a URL",
+    ["Title,Address,Username,Password", "Alder,https://a.example,mia,pw"],
+    { urls: ["https://a.example"], customFields: [] },
+  ],
+  [
+    "an unknown exporter: a JSON array is read like a table",
+    [JSON.stringify([{ label: "Alder", username: "mia", password: "007", tags: ["Work"], url: null }])],
+    { title: "Alder", username: "mia", password: "007", categoryName: "Work", customFields: [] },
+  ],
+  [
     "an unknown exporter: aliases are read, and other columns are kept",
     ["Titel;Benutzername;Kennwort;Kundennummer;ID", "Alder;mia;pw;K-17;88213"],
     {
@@ -256,6 +299,61 @@ test.each([
   ["KeePassXC: a recycled entry is left out", [KEEPASSXC_HEADER, "Root/Recycle Bin,Old,mia,pw"], "deleted"],
 ])("%s", async (_, lines, reason) => {
   expect(await parseLines(lines)).toMatchObject({ rows: [], skippedRows: [{ rowNumber: 2, reason }] });
+});
+
+test.each([
+  "Bezeichnung;Internetseite;Nutzername;Passwort;Bemerkungen",
+  "Título;Sitio;Correo electrónico;Clave;Comentarios",
+  "Titre;Site web;Nom d’utilisateur;Mot de passe;Commentaire",
+  "Tytuł;Strona;Użytkownik;Hasło;Uwagi",
+  "BAŞLIK;WEB SİTESİ;KULLANICI ADI;ŞİFRE;NOTLAR",
+  "Название;Сайт;Логин;Пароль;Заметки",
+  "サイト名;ＵＲＬ;ログインＩＤ;パスワード;備考",
+  "제목;사이트;아이디;비밀번호;메모",
+  "名稱;網址;帳號;密碼;備註",
+])("the header %s is recognized", async (header) => {
+  expect(await importLines([header, "Alder;https://a.example;mia;pw;spare"])).toMatchObject([
+    { title: "Alder", urls: ["https://a.example"], username: "mia", password: "pw", notes: "spare" },
+  ]);
+});
+
+describe("Enpass JSON", () => {
+  function importItem(item) {
+    const commonValues = { title: "Alder", subtitle: "mia", template_type: "x", icon: { fav: "a.example" } };
+    return importLines([
+      JSON.stringify({ folders: [{ uuid: "f1", title: "Work" }], items: [{ ...commonValues, ...item }] }),
+    ]);
+  }
+
+  test("a login keeps its folder and its current password", async () => {
+    const fields = [
+      { label: "Password", type: "password", value: "removed", deleted: 1 },
+      { label: "Password", type: "password", value: "pw", deleted: 0 },
+    ];
+
+    expect(await importItem({ category: "login", folders: ["f1"], fields })).toMatchObject([
+      { password: "pw", categoryName: "Work", customFields: [] },
+    ]);
+  });
+
+  test("a card fills the card template", async () => {
+    const fields = [
+      { label: "Nummer", type: "ccNumber", value: "4000" },
+      { label: "Ablauf", type: "ccExpiry", value: "03/29" },
+    ];
+
+    expect(await importItem({ category: "creditcard", fields })).toMatchObject([
+      { type: "card", fields: { cardNumber: "4000", expiry: "03/2029" }, categoryName: "" },
+    ]);
+  });
+
+  test("a large attachment gives a warning instead of costing the entry", async () => {
+    const attachments = [{ name: "scan.pdf", data: "A".repeat(200_000) }];
+
+    expect(await importItem({ category: "note", attachments })).toMatchObject([
+      { title: "Alder", warnings: ["attachment"] },
+    ]);
+  });
 });
 
 describe("Bitwarden JSON", () => {

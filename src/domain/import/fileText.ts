@@ -18,7 +18,9 @@ const SIGNATURES: { prefix: string; marker?: RegExp; reason: RejectionReason }[]
   { prefix: "\x03\xd9\xa2\x9a", reason: "encrypted" }, // KeePass database
   { prefix: "PWS3", reason: "encrypted" }, // Password Safe database
   { prefix: "-----BEGIN PGP MESSAGE", reason: "encrypted" },
+  { prefix: "KEYDUEBK", reason: "backup" },
   { prefix: "%PDF", reason: "unsupported" },
+  { prefix: "{\\rtf", reason: "unsupported" },
 ];
 
 /** Decodes UTF-8, or UTF-16 with a byte order mark. Guessing another encoding could corrupt a password. */
@@ -28,6 +30,8 @@ export function decodeFileText(bytes: Uint8Array): string {
     ({ prefix, marker }) => start.startsWith(prefix) && (marker?.test(start) ?? true),
   );
   if (signature) throw new FileRejectedError(signature.reason);
+  // Images and databases have runs of NULs, and UTF-16 text does not.
+  if (start.includes("\0\0\0")) throw new FileRejectedError("unsupported");
   try {
     return new TextDecoder(getBOMEncoding(bytes) ?? "utf-8", { fatal: true }).decode(bytes);
   } catch {

@@ -6,6 +6,7 @@ export const MAX_IMPORT_BYTE_COUNT = 50_000_000;
 
 export type RejectionReason =
   | "archive"
+  | "backup"
   | "damaged"
   | "empty"
   | "encoding"
@@ -25,6 +26,7 @@ export class FileRejectedError extends Error {
 
 const MALFORMED_REASONS = [
   "unclosedQuote",
+  "mergedRows",
   "tooManyCells",
   "rowTooLarge",
   "missingName",
@@ -50,9 +52,11 @@ export function isMalformedRow({ reason }: SkippedRow): boolean {
 
 /** The row is imported, and the user should check it. */
 export type RowWarning =
+  | "alteredValue"
   | "assumedCycle"
   | "assumedRenewal"
   | "assumedThousands"
+  | "attachment"
   | "encodedPassword"
   | "invalidTotp"
   | "mergedRows"

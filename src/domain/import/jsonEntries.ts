@@ -20,7 +20,7 @@ const BITWARDEN_TYPES: Record<number, string> = {
   5: "note",
 };
 /** Keys that are read separately, or that hold nothing that the user entered. */
-const OMITTED_KEYS = new Set(["id", "type", "secureNote", "fido2Credentials"]);
+const OMITTED_KEYS = new Set(["id", "type", "icon", "fido2Credentials", "attachments"]);
 const MAX_NESTING_DEPTH = 8;
 
 type ResolveColumn = (label: string) => Column<EntryField>;
@@ -49,7 +49,7 @@ function hasPasskey({ login }: JsonObject): boolean {
   return isJsonObject(login) && listJsonObjects(login.fido2Credentials).length > 0;
 }
 
-/** Reads Bitwarden's JSON export: `{folders or collections, items}`. */
+/** Reads the JSON export of Bitwarden or Enpass: `{folders or collections, items}`. */
 export function readJsonEntries(content: unknown, reportProgress: ReportProgress): Promise<RowResult[]> {
   if (isJsonObject(content) && content.encrypted === true) throw new FileRejectedError("encrypted");
   if (!isJsonObject(content) || !Array.isArray(content.items)) throw new FileRejectedError("unsupported");
@@ -57,7 +57,10 @@ export function readJsonEntries(content: unknown, reportProgress: ReportProgress
 
   const folders = [...listJsonObjects(content.folders), ...listJsonObjects(content.collections)];
   const folderCells = new Map(
-    folders.map(({ id, name }) => [id, createEntryCell("folder", formatJsonValue(name))]),
+    folders.map(({ id, uuid, name, title }) => [
+      id ?? uuid,
+      createEntryCell("folder", formatJsonValue(name ?? title)),
+    ]),
   );
   const columnsByLabel = new Map<string, Column<EntryField>>();
 
@@ -67,9 +70,10 @@ export function readJsonEntries(content: unknown, reportProgress: ReportProgress
     return column;
   }
 
-  function readItem(item: unknown, index: number): RowResult {
+  function readItem(fileItem: unknown, index: number): RowResult {
     const rowNumber = index + 1;
-    if (!isJsonObject(item)) return { rowNumber, reason: "notAnEntry" };
+    if (!isJsonObject(fileItem)) return { rowNumber, reason: "notAnEntry" };
+    const item = "template_type" in fileItem ? convertEnpassItem(fileItem) : renameHonorific(fileItem);
     const type = BITWARDEN_TYPES[Number(item.type)] ?? item.type;
     const folderCell = folderCells.get(
       item.folderId ?? (Array.isArray(item.collectionIds) ? item.collectionIds[0] : null),
@@ -77,9 +81,10 @@ export function readJsonEntries(content: unknown, reportProgress: ReportProgress
     const row = createEntryRow(rowNumber, [
       { column: resolveColumn("type"), value: formatJsonValue(type) },
       ...(folderCell ? [folderCell] : []),
-      ...flattenValue("", renameHonorific(item), 0, resolveColumn),
+      ...flattenValue("", item, 0, resolveColumn),
     ]);
     if ("warnings" in row && hasPasskey(item)) row.warnings.push("passkey");
+    if ("warnings" in row && listJsonObjects(item.attachments).length > 0) row.warnings.push("attachment");
     return skipOversizedRow(row);
   }
 
@@ -91,4 +96,16 @@ function renameHonorific(item: JsonObject): JsonObject {
   if (!isJsonObject(item.identity)) return item;
   const { title = null, ...identity } = item.identity;
   return { ...item, identity: { honorific: title, ...identity } };
+}
+
+/** Gives an Enpass item Bitwarden's keys, and omits what Enpass derives from its other values. */
+function convertEnpassItem({ category, folders, fields, ...item }: JsonObject): JsonObject {
+  return {
+    ...item,
+    type: category,
+    collectionIds: folders,
+    fields: listJsonObjects(fields).filter((field) => !field.deleted),
+    subtitle: null,
+    template_type: null,
+  };
 }

@@ -1,8 +1,8 @@
 import { resemblesUrl } from "./cellText";
 import {
   createCells,
-  createCustomCell,
   createEntryCell,
+  createUserLabeledCell,
   type EntryCell,
   normalizeLabel,
   resolveEntryColumn,
@@ -43,12 +43,7 @@ function readLabelPairs(values: string[]): EntryCell[] {
   for (let index = 0; index < values.length; index += 2) {
     const [markedLabel = "", value = ""] = values.slice(index, index + 2);
     const label = markedLabel.replace(/^\*/, "");
-    const isHidden = label !== markedLabel || undefined;
-    const column = resolveEntryColumn(label);
-    // The user chose these labels, so "Scope" is not the exporter's bookkeeping.
-    cells.push(
-      column.field === "metadata" ? createCustomCell(label, value, isHidden) : { column, value, isHidden },
-    );
+    cells.push(createUserLabeledCell(label, value, label !== markedLabel || undefined));
   }
   return cells;
 }

@@ -24,6 +24,15 @@ describe("passwords", () => {
     expect(await importLines([CHROME_HEADER, `Alder,,mia,${cell},`])).toMatchObject([{ password }]);
   });
 
+  test.each(["#NAME?", "#¿NOMBRE?", "#ERROR!", "Err:509", "1.23457E+15", "gr\ufffdn"])(
+    "the cell %s, which a spreadsheet has altered, gives a warning",
+    async (password) => {
+      expect(await importLines([CHROME_HEADER, `Alder,,mia,${password},`])).toMatchObject([
+        { password, warnings: ["alteredValue"] },
+      ]);
+    },
+  );
+
   test("spaces in the header alone do not remove a password's leading space", async () => {
     const rows = await importLines(["name, url, username, password", "Alder,alder.example,mia, pw"]);
 
@@ -98,10 +107,26 @@ describe("malformed rows", () => {
     });
   });
 
-  test("an unclosed quote that a later stray quote closes gives a warning", async () => {
-    const rows = await importLines([CHROME_HEADER, 'Alder,,mia,pw,"note', 'Birch,,noah,pw,screen 27"']);
+  test.each([
+    ["the next row", []],
+    ["a row after a blank line", [""]],
+    ["a row after a short row", ["Cedar,,ava,pw"]],
+  ])("an unclosed quote that %s closes gives a warning", async (_, middleLines) => {
+    const lines = [CHROME_HEADER, 'Alder,,mia,pw,"note', ...middleLines, 'Birch,,noah,pw,screen 27"'];
 
-    expect(rows).toMatchObject([{ warnings: ["mergedRows"] }]);
+    expect(await importLines(lines)).toMatchObject([{ warnings: ["mergedRows"] }]);
+  });
+
+  test("a skipped row that runs into later rows says so", async () => {
+    const result = await parseLines([CHROME_HEADER, 'Alder,,mia,pw,"note', BIRCH_ROW, 'Cedar,,ava,",pw",']);
+
+    expect(result.skippedRows).toEqual([{ rowNumber: 2, reason: "mergedRows" }]);
+  });
+
+  test("a note of several lines with commas gives no warning", async () => {
+    const lines = [CHROME_HEADER, 'Alder,,mia,pw,"Shared with', 'Ava, Noah, Liam, Emma, Elias"'];
+
+    expect(await importLines(lines)).toMatchObject([{ warnings: [] }]);
   });
 
   test("a row with more values than columns is reported", async () => {
@@ -125,6 +150,8 @@ describe("refused files", () => {
     ["an Excel workbook", "PK\x03\x04\x14\0[Content_Types].xml", "spreadsheet"],
     ["a KeePass database", "\x03\xd9\xa2\x9a\x67\xfb", "encrypted"],
     ["an encrypted Bitwarden export", '{"encrypted": true, "data": "2.abc"}', "encrypted"],
+    ["a Keydue backup", "KEYDUEBK\x01\0\x09\x27\xc0", "backup"],
+    ["an image", "\x89PNG\r\n\x1a\n\0\0\0\rIHDR", "unsupported"],
     ["truncated JSON", '{"items": [', "damaged"],
     ["XML", '<?xml version="1.0"?><KeePassFile/>', "unsupported"],
     ["prose", "Dear Mia\nSee you soon", "unsupported"],
@@ -177,12 +204,27 @@ test("rows keep their numbers across batches", async () => {
   expect(rows.at(-1)).toMatchObject({ rowNumber: 2501, values: { password: "pw-2500" } });
 });
 
+test("a note that spans the end of a batch is kept whole", async () => {
+  const notes = "line\r\n".repeat(20_000);
+
+  const rows = await importLines([CHROME_HEADER, `${ALDER_ROW}"${notes}"`, BIRCH_ROW]);
+
+  expect(rows).toMatchObject([{ notes }, { title: "Birch" }]);
+});
+
+test("an unclosed quote in a file of several batches costs only its own row", async () => {
+  const { rows, skippedRows } = await parseLines(buildChromeLines(5000).with(10, 'Broken,,ava,"pw,'));
+
+  expect(rows).toHaveLength(4999);
+  expect(skippedRows).toEqual([{ rowNumber: 11, reason: "unclosedQuote" }]);
+});
+
 test("a large file reports increasing progress", async () => {
   const fractions = [];
 
   await parseLines(buildChromeLines(2500), { reportProgress: (fraction) => void fractions.push(fraction) });
 
-  expect(fractions).toHaveLength(4);
+  expect(fractions).toHaveLength(3);
   expect(fractions).toEqual([...fractions].sort((first, second) => first - second));
 });
 

@@ -21,6 +21,7 @@ import {
   skipOversizedRow,
 } from "./importResult";
 import { readJsonEntries } from "./jsonEntries";
+import { convertObjectsToTable } from "./jsonTable";
 import { parseJson } from "./jsonValue";
 import {
   type AmbiguousDate,
@@ -82,35 +83,47 @@ function chooseRowReader(
 function readCsvRow(row: CsvRow, readRow: RowReader): RowResult | null {
   if (row.hasUnclosedQuote) return { rowNumber: row.rowNumber, reason: "unclosedQuote" };
   const result = readRow(row);
-  if (row.mayBeSeveralRows && result && "warnings" in result) result.warnings.push("mergedRows");
-  return result && skipOversizedRow(result);
+  const checkedResult = result && skipOversizedRow(result);
+  if (!row.mayBeSeveralRows) return checkedResult;
+  return checkedResult && "warnings" in checkedResult
+    ? { ...checkedResult, warnings: [...checkedResult.warnings, "mergedRows"] }
+    : { rowNumber: row.rowNumber, reason: "mergedRows" };
+}
+
+async function readTable(
+  fileTable: CsvTable,
+  options: ImportOptions,
+  reportProgress: ReportProgress,
+): Promise<ParseResult> {
+  if (fileTable.rows.length === 0) throw new FileRejectedError("empty");
+  const { mapping } = options;
+  const table = mapping ? applyMappedHeader(fileTable, mapping) : fileTable;
+  const kind = mapping?.kind ?? (isSubscriptionHeader(table.header) ? "subscription" : "entry");
+  const readRow = chooseRowReader(kind, table, options);
+  if (typeof readRow !== "function") return readRow;
+  return groupResults(
+    kind,
+    await mapInBatches(table.rows, (row) => readCsvRow(row, readRow), reportProgress),
+  );
 }
 
 async function parseText(text: string, options: ImportOptions): Promise<ParseResult> {
-  const { mapping, reportProgress = () => undefined } = options;
+  const { reportProgress = () => undefined } = options;
   if (/^\s*(?:\{\s*["}]|\[\s*[{\]])/.test(text)) {
     const content = parseJson(text);
     if (content === undefined) throw new FileRejectedError("damaged");
+    if (Array.isArray(content)) return readTable(convertObjectsToTable(content), options, reportProgress);
     return groupResults("entry", await readJsonEntries(content, reportProgress));
   }
   if (/^\s*<[?!a-z]/i.test(text)) throw new FileRejectedError("unsupported");
   // UTF-16 without a byte order mark decodes as UTF-8, with a NUL beside each ASCII character.
   if (text.slice(0, 2).includes("\0")) throw new FileRejectedError("encoding");
 
-  const parsedTable = await parseCsvTable(text, scaleProgress(reportProgress, 0, SPLIT_PROGRESS));
-  if (parsedTable.rows.length === 0) throw new FileRejectedError("empty");
-  const table = mapping ? applyMappedHeader(parsedTable, mapping) : parsedTable;
-  const kind = mapping?.kind ?? (isSubscriptionHeader(table.header) ? "subscription" : "entry");
-  const readRow = chooseRowReader(kind, table, options);
-  if (typeof readRow !== "function") return readRow;
-  const reportRowProgress = scaleProgress(reportProgress, SPLIT_PROGRESS, 1);
-  return groupResults(
-    kind,
-    await mapInBatches(table.rows, (row) => readCsvRow(row, readRow), reportRowProgress),
-  );
+  const table = await parseCsvTable(text, scaleProgress(reportProgress, 0, SPLIT_PROGRESS));
+  return readTable(table, options, scaleProgress(reportProgress, SPLIT_PROGRESS, 1));
 }
 
-/** Reads a CSV or JSON export of entries, or a CSV file of subscriptions. */
+/** Reads a CSV or JSON file of entries or of subscriptions. */
 export async function parseImportFile(bytes: Uint8Array, options: ImportOptions): Promise<ParseResult> {
   if (bytes.length > MAX_IMPORT_BYTE_COUNT) return { status: "rejected", reason: "tooLarge" };
   try {

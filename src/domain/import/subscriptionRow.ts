@@ -89,12 +89,12 @@ export function createSubscriptionRow(
   const cycle = cycleText ? parseCycle(cycleText) : "monthly";
   if (!cycle) return skipRow("invalidCycle", cycleText ?? "");
 
-  const [startDate, nextRenewal, trialEndDate = null, endDate = null] = DATE_FIELDS.map((field) =>
+  const takeDate = (field: SubscriptionField): string | null =>
     pool.takeParsedValue(field, (text) => {
       const readings = readDate(text);
       return readings[dateOrder] ?? readings.dayFirst ?? readings.monthFirst;
-    }),
-  );
+    });
+  const [startDate, nextRenewal, trialEndDate = null, endDate = null] = DATE_FIELDS.map(takeDate);
   const invalidDate = DATE_FIELDS.map((field) => pool.peekValue(field)).find(Boolean);
   if (invalidDate) return skipRow("invalidDate", invalidDate);
 
@@ -105,6 +105,7 @@ export function createSubscriptionRow(
   if (!cycleText) warnings.push("assumedCycle");
   if (!startDate && !nextRenewal) warnings.push("assumedRenewal");
 
+  const active = takeActiveFlag(pool);
   const remindDaysBefore = pool.takeParsedValue("remindDaysBefore", parseRemindDays);
   const createdAt = pool.takeParsedValue("createdAt", parseTimestamp);
   const categoryName = pool.takeValue("category").trim();
@@ -122,7 +123,9 @@ export function createSubscriptionRow(
     nextRenewal: nextRenewal ?? startDate ?? today,
     trialEndDate,
     endDate,
-    active: pool.takeParsedValue("active", parseBoolean) ?? true,
+    active,
+    // On an active subscription, as in Wallos, this date is a deadline for cancelling.
+    cancellationDate: active ? null : takeDate("cancellationDate"),
     priceChanges: pool.takeParsedValue("priceChanges", parsePriceChanges) ?? [],
     ...(remindDaysBefore !== null && { remindDaysBefore }),
     ...(createdAt !== null && { createdAt }),
@@ -130,6 +133,13 @@ export function createSubscriptionRow(
     notes: takeNotes(pool),
   };
   return { kind: "subscription", rowNumber, categoryName, warnings, values, links };
+}
+
+function takeActiveFlag(pool: CellPool<SubscriptionField>): boolean {
+  const isActive = pool.takeParsedValue("active", parseBoolean) ?? true;
+  // Wallos writes the flag in two columns.
+  if (parseBoolean(pool.peekValue("active")) === isActive) pool.takeValue("active");
+  return isActive;
 }
 
 function takeNotes(pool: CellPool<SubscriptionField>): string {

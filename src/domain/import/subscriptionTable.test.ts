@@ -22,6 +22,39 @@ test("a Wallos export keeps its other columns in the notes", async () => {
   ]);
 });
 
+describe("a Wallos JSON export", () => {
+  function importSubscription(values) {
+    const subscription = {
+      Name: "Alder TV",
+      "Payment Cycle": "Yearly",
+      "Next Payment": "2027-03-15",
+      "Payment Method": "",
+      "Paid By": "",
+      Price: "£60",
+      State: "Enabled",
+      "Cancellation Date": null,
+      Active: "Yes",
+    };
+    return importLines([JSON.stringify([{ ...subscription, ...values }])]);
+  }
+
+  test("is read like its CSV export", async () => {
+    expect(await importSubscription({})).toMatchObject([
+      { name: "Alder TV", amount: "60", currency: "GBP", cycle: "yearly", active: true, notes: "" },
+    ]);
+  });
+
+  test("has its HTML entities decoded", async () => {
+    expect(await importSubscription({ Name: "Mia&#039;s B&amp;B" })).toMatchObject([{ name: "Mia's B&B" }]);
+  });
+
+  test("does not end an active subscription on its cancellation date", async () => {
+    expect(await importSubscription({ "Cancellation Date": "2027-02-01" })).toMatchObject([
+      { endDate: null, cancellationDate: null, notes: "Cancellation Date: 2027-02-01" },
+    ]);
+  });
+});
+
 test.each([
   ["9,99 €", "9.99", "EUR"],
   ["1.299,50 EUR", "1299.50", "EUR"],

@@ -28,6 +28,20 @@ export interface SubscriptionOptions {
   dateOrder?: DateOrder;
 }
 
+const WALLOS_LABELS = ["nextpayment", "paymentmethod", "paidby"];
+const HTML_ENTITIES: Record<string, string> = {
+  "&amp;": "&",
+  "&lt;": "<",
+  "&gt;": ">",
+  "&quot;": '"',
+  "&#039;": "'",
+};
+
+/** Wallos stores and exports text as PHP's `htmlspecialchars` encodes it. */
+function unescapeWallosCell(value: string): string {
+  return value.replace(/&[#\w]+;/g, (entity) => HTML_ENTITIES[entity] ?? entity);
+}
+
 /** A file with passwords is read as entries, so that they do not end up in a subscription's notes. */
 export function isSubscriptionHeader(header: string[]): boolean {
   const fields = header.map((label) => resolveSubscriptionColumn(label).field);
@@ -81,6 +95,7 @@ export function createSubscriptionReader(
   if (typeof dateOrder !== "string") return dateOrder;
 
   const isOwnExport = hasLabels(table.header, SUBSCRIPTION_CSV_HEADER.map(normalizeLabel));
+  const isWallosExport = hasLabels(table.header, WALLOS_LABELS);
   // A label such as "Yearly cost (EUR)" applies to every row.
   const amountWords = columns.find(({ field }) => field === "amount")?.label.split(/[\s()_]+/) ?? [];
   const conventions: SubscriptionConventions = {
@@ -94,10 +109,18 @@ export function createSubscriptionReader(
     defaultCycle: amountWords.map(parseCycle).find(Boolean) ?? null,
   };
 
+  function unescapeCell(value: string): string {
+    if (isOwnExport) return unescapeTextCell(value);
+    return isWallosExport ? unescapeWallosCell(value) : value;
+  }
+
   return (row) => {
     if (listExtraValues(row, columns.length).length > 0)
       return { rowNumber: row.rowNumber, reason: "tooManyCells" };
-    const values = isOwnExport ? row.cells.map(unescapeTextCell) : row.cells;
-    return createSubscriptionRow(row.rowNumber, createCells(columns, values), conventions);
+    return createSubscriptionRow(
+      row.rowNumber,
+      createCells(columns, row.cells.map(unescapeCell)),
+      conventions,
+    );
   };
 }
