@@ -1,3 +1,4 @@
+import { isTrashed } from "@/domain/itemBase";
 import type { SqlConnection } from "@/services/sqlConnection";
 
 import {
@@ -35,11 +36,31 @@ function decryptRows(cipher: RecordCipher, rows: RecordRow[]): DecryptedRows {
   return { records, damagedRecordIds };
 }
 
+/** A trashed version is skipped, because the trash purge would then delete the item on every phone. */
+async function readNewestReadableVersions(
+  sql: SqlConnection,
+  cipher: RecordCipher,
+  damagedRecordIds: string[],
+): Promise<ItemRecord[]> {
+  const rows = await sql.getAllAsync<{ itemId: string }>(
+    `SELECT item_id AS itemId FROM records WHERE id ${IN_JSON_LIST}`,
+    [JSON.stringify(damagedRecordIds)],
+  );
+  const itemIds = rows.map((row) => row.itemId);
+  return [...(await readHistories(sql, cipher, itemIds)).values()].flatMap((history) =>
+    history.filter((record) => !isTrashed(record.item)).slice(-1),
+  );
+}
+
+/** An item whose current row is damaged is represented by its newest readable version, if it has one. */
 export async function readCurrentRecords(sql: SqlConnection, cipher: RecordCipher): Promise<DecryptedRows> {
-  return decryptRows(
+  const { records, damagedRecordIds } = decryptRows(
     cipher,
     await sql.getAllAsync("SELECT id, envelope FROM records WHERE is_current = 1", []),
   );
+  const earlierVersions = await readNewestReadableVersions(sql, cipher, damagedRecordIds);
+  // Current rows come last, so that they replace an earlier version of the same item.
+  return { records: earlierVersions.concat(records), damagedRecordIds };
 }
 
 /** Returns every readable record, in the order of writing. */

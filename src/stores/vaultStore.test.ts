@@ -117,6 +117,41 @@ describe("with one damaged row", () => {
   });
 });
 
+describe("when the newest version of an entry is damaged", () => {
+  function damageCurrentRows({ services }) {
+    services.sqlite.exec("UPDATE records SET envelope = substr(envelope, 1, 80) WHERE is_current = 1");
+  }
+
+  async function createDamagedVault() {
+    const app = await createTestVault({ items: [entry] });
+    await app.stores.vault.updateItems([entry.id], { title: "Damaged" });
+    damageCurrentRows(app);
+    return app;
+  }
+
+  test("the previous version is shown", async () => {
+    expect(listTitles(await reopenVault(await createDamagedVault()))).toEqual(["Bank"]);
+  });
+
+  test("an edit of the previous version is current after a restart", async () => {
+    const app = await createDamagedVault();
+
+    await (await reopenVault(app)).updateItems([entry.id], { title: "Edited" });
+
+    expect(listTitles(await reopenVault(app))).toEqual(["Edited"]);
+  });
+
+  test("a restored entry does not return to the trash", async () => {
+    const app = await createTestVault({ items: [entry] });
+    await app.stores.vault.moveToTrash([entry.id]);
+    await app.stores.vault.restoreFromTrash([entry.id]);
+
+    damageCurrentRows(app);
+
+    expect(listTitles(await reopenVault(app))).toEqual(["Bank"]);
+  });
+});
+
 describe("with a full disk", () => {
   const changes = { title: "Renamed", notes: "x".repeat(20_000) };
 
