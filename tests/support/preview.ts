@@ -33,3 +33,18 @@ export function openRoute(page: Page, name: string, params?: object) {
     params,
   });
 }
+
+export async function clickDigits(page: Page, digits: string) {
+  for (const digit of digits) await clickButton(page, digit);
+}
+
+/** Clicks the button that opens the file picker, and picks a file with `content`. */
+export async function pickFile(
+  page: Page,
+  buttonName: string | RegExp,
+  content: Buffer,
+  fileName = "export.csv",
+) {
+  const [fileChooser] = await Promise.all([page.waitForEvent("filechooser"), clickButton(page, buttonName)]);
+  await fileChooser.setFiles({ name: fileName, mimeType: "application/octet-stream", buffer: content });
+}
