@@ -33,10 +33,10 @@ def split_envelopes(content: bytes) -> list[bytes]:
     return envelopes
 
 
-def decrypt_frame(cipher: AESGCM, envelope: bytes, frame_id: str) -> Any:
+def decrypt_frame(cipher: AESGCM, envelope: bytes, frame_id: str) -> bytes:
     format_version, nonce = struct.unpack_from("B12s", envelope)
     associated_data = f"keydue:{format_version}:backup:{frame_id}".encode()
-    return json.loads(cipher.decrypt(nonce, envelope[13:], associated_data))
+    return cipher.decrypt(nonce, envelope[13:], associated_data)
 
 
 def decrypt_backup(content: bytes, password: str) -> dict[str, Any]:
@@ -51,7 +51,7 @@ def decrypt_backup(content: bytes, password: str) -> dict[str, Any]:
     cipher = AESGCM(hashlib.pbkdf2_hmac("sha256", password_bytes, salt, iteration_count))
     envelopes = split_envelopes(content)
     manifest, *record_frames = (
-        decrypt_frame(cipher, envelope, f"{frame_index}/{len(envelopes)}")
+        json.loads(decrypt_frame(cipher, envelope, f"{frame_index}/{len(envelopes)}"))
         for frame_index, envelope in enumerate(envelopes)
     )
 

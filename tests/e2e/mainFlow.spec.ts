@@ -57,6 +57,7 @@ test("a new user's first logins and subscription survive a restart, without a se
     await submitPin(page, "Unlock");
     await openTab(page, "Subscriptions");
     await clickButton(page, /Family plan/);
-    await expect(page.getByRole("button", { name: /Café Stream/ })).toContainText("mia@stream.example");
+    await clickButton(page, /Linked login/);
+    await expect(page.getByText("mia@stream.example").filter({ visible: true })).toBeVisible();
   });
 });

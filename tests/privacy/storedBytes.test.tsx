@@ -89,8 +89,10 @@ beforeAll(async () => {
   await completeSetup();
   await importLogin();
   await editLogin();
-  await act(stores.audit.runAudit);
-  await act(stores.audit.checkAllPasswords);
+  await act(async () => {
+    await stores.audit.runAudit();
+    await stores.audit.checkAllPasswords();
+  });
   await addSubscription();
   await pressButton("Add subscription");
   await fillField("Name", SECRETS.draftName);
