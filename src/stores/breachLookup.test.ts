@@ -82,6 +82,7 @@ describe("with the real adapter", () => {
   test.each([
     ["no connection", () => HttpResponse.error()],
     ["a timeout", () => delay("infinite")],
+    ["a body that never ends", () => new HttpResponse(new ReadableStream())],
     ["an error status", () => HttpResponse.text(createRangeBody("00000"), { status: 503 })],
     ["a captive portal's page", () => HttpResponse.html("<html>Sign in to Wi-Fi</html>")],
     ["an empty body", () => HttpResponse.text("")],
@@ -103,6 +104,25 @@ describe("with the real adapter", () => {
       });
     },
   );
+
+  test("a connection that drops between two rows marks nothing as safe", async () => {
+    const receivedRows = "0018A45C4D1DEF81644B54AB7F969B88D65:3\r\n";
+    const body = new ReadableStream({
+      start: (controller) => controller.enqueue(new TextEncoder().encode(receivedRows)),
+      pull: (controller) => controller.error(new Error("connection reset")),
+    });
+    // On Android, expo/fetch's text() resolves with the bytes that arrived before the error.
+    const response = { status: 200, body, text: async () => receivedRows };
+    const { audit } = await createVault(["password"]);
+    jest.spyOn(globalThis, "fetch").mockResolvedValue(response as Response);
+
+    await audit.checkAllPasswords();
+
+    expect(audit.getState()).toMatchObject({
+      breachCheck: { status: "failed" },
+      report: { uncheckedCount: 1 },
+    });
+  });
 
   test("an automatic check reuses a result for a week", async () => {
     const requests = recordRequests();
