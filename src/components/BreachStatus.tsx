@@ -62,7 +62,9 @@ function BreachCheckRow({ password }: { password: string }): ReactNode {
     <ListRow
       {...describeStatus()}
       subtitle={
-        breachResult && t("security.breach.lastChecked", { date: formatDate(breachResult.checkedAt) })
+        breachResult
+          ? t("security.breach.lastChecked", { date: formatDate(breachResult.checkedAt) })
+          : undefined
       }
       trailing={
         <View style={styles.action}>

@@ -1,6 +1,10 @@
+import { inspect } from "node:util";
+
 import { buildEntry } from "@tests/support/builders";
 import { createTestVault, restartStores, simulateFullDisk, TEST_PIN } from "@tests/support/testVault";
 import { ZxcvbnFactory } from "@zxcvbn-ts/core";
+
+import { readAuditCache } from "./auditCache";
 
 const STRONG_PASSWORD = "kT7#vQm2-xR9pLw4Nb8z";
 
@@ -8,6 +12,11 @@ afterEach(() => jest.restoreAllMocks());
 
 async function listTitles({ audit }, finding) {
   return (await audit.runAudit()).entriesByFinding[finding].map((entry) => entry.title);
+}
+
+async function listCachedPasswords({ session }) {
+  const cache = await session.getVault().runTransaction(({ localData }) => readAuditCache(localData));
+  return [...cache.keys()];
 }
 
 async function restartAndUnlock(app) {
@@ -48,10 +57,12 @@ test("trashed entries and empty passwords do not count as reuse", async () => {
 });
 
 test("an audit after a restart scores no password again", async () => {
-  const app = await createBreachedVault();
+  const { stores } = await restartStores(await createBreachedVault());
   const check = jest.spyOn(ZxcvbnFactory.prototype, "check");
 
-  expect(await listTitles(await restartAndUnlock(app), "weak")).toEqual(["Forum"]);
+  await stores.session.submitPin(TEST_PIN);
+
+  expect(await listTitles(stores, "weak")).toEqual(["Forum"]);
   expect(check).not.toHaveBeenCalled();
 });
 
@@ -89,13 +100,38 @@ test("an audit that a lock interrupts continues after the next unlock", async ()
   expect(check).toHaveBeenCalledTimes(1);
 });
 
+test("a lock while the cache is read scores no password", async () => {
+  const { stores } = await createTestVault({ items: buildEntries(1) });
+  const check = jest.spyOn(ZxcvbnFactory.prototype, "check");
+  jest.spyOn(stores.session.getVault(), "runTransaction").mockImplementationOnce(async () => {
+    stores.session.lockVault();
+  });
+
+  await expect(stores.audit.runAudit()).rejects.toThrow("requires an unlocked vault");
+
+  expect(check).not.toHaveBeenCalledWith(`${STRONG_PASSWORD}0`);
+});
+
 test("locking drops the report and every result", async () => {
   const { stores } = await createBreachedVault();
 
   stores.session.lockVault();
 
   expect(stores.audit.getState().report).toBeNull();
-  expect(stores.audit.getPasswordFacts("letmein")).toEqual({ useCount: 0 });
+  expect(stores.audit.getPasswordFacts("letmein")).toEqual({ useCount: 0, score: null, breachResult: null });
+});
+
+test.each([
+  [STRONG_PASSWORD, STRONG_PASSWORD],
+  ["kT7#vQkT7#vQ", "kT7#vQ"],
+])("locking removes %s from the strength estimator", async (password, retainedText) => {
+  const { stores } = await createTestVault({ items: [buildEntry({ password })] });
+  const check = jest.spyOn(ZxcvbnFactory.prototype, "check");
+  await stores.audit.runAudit();
+
+  stores.session.lockVault();
+
+  expect(inspect(check.mock.contexts[0], { depth: null }).includes(retainedText)).toBe(false);
 });
 
 test("an audit completes when its scores cannot be stored", async () => {
@@ -159,18 +195,13 @@ test("a password change just before a restart clears its results", async () => {
 });
 
 test("deleting an entry permanently deletes its stored results", async () => {
-  const { entry, services, stores } = await createBreachedVault();
-  const countRows = () =>
-    services.sqlite
-      .prepare("SELECT count(*) FROM local_data WHERE collection IN ('strengthScores', 'breachResults')")
-      .pluck()
-      .get();
-  expect(countRows()).toBe(2);
+  const { entry, stores } = await createBreachedVault();
+  expect(await listCachedPasswords(stores)).toEqual(["letmein"]);
 
   await stores.vault.deletePermanently([entry.id]);
   await stores.audit.runAudit();
 
-  expect(countRows()).toBe(0);
+  expect(await listCachedPasswords(stores)).toEqual([]);
 });
 
 test("the stored results hold no plaintext", async () => {

@@ -1,6 +1,6 @@
 import { createStore } from "zustand/vanilla";
 
-import type { AuditReport, PasswordFacts } from "@/domain/audit/auditReport";
+import { type AuditReport, type PasswordFacts, UNKNOWN_FACTS } from "@/domain/audit/auditReport";
 import { isRecentResult } from "@/domain/audit/breachRange";
 import type { Services } from "@/services";
 import { createTaskQueue } from "@/storage/taskQueue";
@@ -13,7 +13,6 @@ import { VaultAuditor } from "./vaultAuditor";
 
 /** Lets an unlock or a save render first, and joins a burst of changes into one audit. */
 const AUDIT_DELAY_MS = 100;
-const UNKNOWN_FACTS: PasswordFacts = { useCount: 0, score: undefined, breachResult: undefined };
 
 /** `progress` is between 0 and 1. "failed" means that at least one password got no answer. */
 export type BreachCheckState = { status: "idle" | "failed" } | { status: "running"; progress: number };
@@ -27,6 +26,7 @@ interface AuditState {
 }
 
 export interface AuditStore extends ReadonlyStore<AuditState> {
+  /** Returns a copy, so that a selector can compare it with an earlier one. */
   getPasswordFacts: (password: string) => PasswordFacts;
   /** Resolves when the report covers the current entries. It also runs by itself after unlock and each change. */
   runAudit: () => Promise<AuditReport>;
@@ -81,25 +81,26 @@ export function createAuditStore(services: Services, { session, vault }: CoreSto
   }
 
   const checkPassword: AuditStore["checkPassword"] = async (password, { shouldReuseRecentResult }) => {
-    const { breachResults, lockSignal } = getAuditor();
-    await breachResults.loadValues();
-    if (shouldReuseRecentResult && isRecentResult(breachResults.getValue(password), Date.now())) return;
+    const auditor = getAuditor();
+    await auditor.loadResults();
+    if (shouldReuseRecentResult && isRecentResult(auditor.getFacts(password).breachResult, Date.now()))
+      return;
     await lookUpBreaches(services, [password], {
-      signal: lockSignal,
+      signal: auditor.lockSignal,
       onResult(_, breachCount) {
-        breachResults.setValue(password, { breachCount, checkedAt: Date.now() });
+        auditor.setBreachResult(password, { breachCount, checkedAt: Date.now() });
         scheduleAudit();
       },
     });
   };
 
   async function lookUpAllPasswords(signal: AbortSignal): Promise<void> {
-    const { breachResults } = getAuditor();
-    await breachResults.loadValues();
+    const auditor = getAuditor();
+    await auditor.loadResults();
     // Unchecked and oldest first, so that a check after an interrupted one continues with the rest.
     const passwords = Array.from(new Set(vault.getState().entries.map((entry) => entry.password)))
       .filter((password) => password !== "")
-      .map((password) => ({ password, checkedAt: breachResults.getValue(password)?.checkedAt ?? 0 }))
+      .map((password) => ({ password, checkedAt: auditor.getFacts(password).breachResult?.checkedAt ?? 0 }))
       .sort((first, second) => first.checkedAt - second.checkedAt)
       .map(({ password }) => password);
     const checkedAt = Date.now();
@@ -107,7 +108,7 @@ export function createAuditStore(services: Services, { session, vault }: CoreSto
     await lookUpBreaches(services, passwords, {
       signal,
       onResult(password, breachCount) {
-        breachResults.setValue(password, { breachCount, checkedAt });
+        auditor.setBreachResult(password, { breachCount, checkedAt });
         checkedCount += 1;
         store.setState({ breachCheck: { status: "running", progress: checkedCount / passwords.length } });
         if (breachCount > 0) scheduleAudit();
@@ -151,7 +152,7 @@ export function createAuditStore(services: Services, { session, vault }: CoreSto
 
   return {
     ...store,
-    getPasswordFacts: (password) => currentAuditor?.getFacts(password) ?? UNKNOWN_FACTS,
+    getPasswordFacts: (password) => ({ ...(currentAuditor?.getFacts(password) ?? UNKNOWN_FACTS) }),
     runAudit,
     checkPassword,
     checkAllPasswords,

@@ -1,17 +1,16 @@
 import {
-  addEntryToReport,
   type AuditReport,
-  createEmptyReport,
+  buildAuditReport,
   type PasswordFacts,
+  UNKNOWN_FACTS,
 } from "@/domain/audit/auditReport";
 import type { BreachResult } from "@/domain/audit/breachRange";
-import { scorePassword, type StrengthScore } from "@/domain/audit/passwordStrength";
-import type { Entry } from "@/domain/entries/entry";
-import type { Item } from "@/domain/item";
-import type { Vault } from "@/storage/vault";
+import { clearLastScoredPassword, scorePassword } from "@/domain/audit/passwordStrength";
+import { type Vault, VaultLockedError } from "@/storage/vault";
 
-import { createPasswordCache, type PasswordCache } from "./passwordCache";
-import { createTimeSlicer, type TimeSlicer } from "./timeSlicer";
+import { type FactsByPassword, readAuditCache, writeAuditCache } from "./auditCache";
+import { ignoreError } from "./store";
+import { createTimeSlicer } from "./timeSlicer";
 import type { VaultState } from "./vaultStore";
 
 /** `progress` is between 0 and 1. */
@@ -19,91 +18,111 @@ type ProgressListener = (progress: number) => void;
 
 /** Holds everything that the audit knows about the passwords of one unlocked vault. */
 export class VaultAuditor {
-  readonly breachResults: PasswordCache<BreachResult>;
-  private readonly scores: PasswordCache<StrengthScore>;
   private readonly lockController = new AbortController();
-  private useCounts = new Map<string, number>();
+  private factsByPassword: FactsByPassword = new Map();
+  private loadPromise: Promise<void> | undefined;
+  private hasUnsavedResults = false;
 
-  constructor(vault: Vault) {
-    this.breachResults = createPasswordCache(vault, "breachResults");
-    this.scores = createPasswordCache(vault, "strengthScores");
-  }
+  constructor(private readonly vault: Vault) {}
 
   /** Aborts when the vault locks. */
   get lockSignal(): AbortSignal {
     return this.lockController.signal;
   }
 
-  getFacts(password: string): PasswordFacts {
-    return {
-      useCount: this.useCounts.get(password) ?? 0,
-      score: this.scores.getValue(password),
-      breachResult: this.breachResults.getValue(password),
-    };
+  /** Later audits and breach checks mutate the returned object. */
+  getFacts(password: string): Readonly<PasswordFacts> {
+    return this.factsByPassword.get(password) ?? UNKNOWN_FACTS;
   }
 
-  /** Runs in time slices. `onProgress` follows the only slow step, scoring the passwords without a cached score. */
-  async buildReport(
-    { entries, trashedItems }: VaultState,
-    onProgress: ProgressListener,
-  ): Promise<AuditReport> {
-    await Promise.all([this.scores.loadValues(), this.breachResults.loadValues()]);
-    const slicer = createTimeSlicer(this.lockSignal);
-    const auditedEntries = entries.filter((entry) => entry.password);
-    this.useCounts = await countPasswordUses(auditedEntries, slicer);
-    this.deleteUnusedResults(trashedItems);
-    await this.scoreNewPasswords(slicer, onProgress);
-
-    const report = createEmptyReport();
-    const now = Date.now();
-    for (const entry of auditedEntries) {
-      if (slicer.isSliceExpired()) await slicer.waitForNextSlice();
-      addEntryToReport(report, entry, this.getFacts(entry.password), now);
-    }
-    return report;
+  /** Reads the cache once. An unreadable cache is empty. */
+  loadResults(): Promise<void> {
+    this.loadPromise ??= this.vault
+      .runTransaction(async ({ localData }) => {
+        this.factsByPassword = await readAuditCache(localData);
+      })
+      .catch(ignoreError);
+    return this.loadPromise;
   }
 
+  /** Await `loadResults` first. */
+  setBreachResult(password: string, breachResult: BreachResult): void {
+    this.getOrCreateFacts(password).breachResult = breachResult;
+    this.hasUnsavedResults = true;
+  }
+
+  /** `onProgress` follows the only slow step, scoring the passwords without a cached score. */
+  async buildReport(state: VaultState, onProgress: ProgressListener): Promise<AuditReport> {
+    await this.loadResults();
+    if (this.lockSignal.aborted) throw new VaultLockedError();
+    this.countPasswordUses(state);
+    this.deleteUnusedFacts(state);
+    await this.scoreNewPasswords(onProgress);
+    return buildAuditReport(state.entries, this.factsByPassword, Date.now());
+  }
+
+  /** Writes only after a change. The next call repeats a failed write. */
   async saveResults(): Promise<void> {
-    await Promise.all([this.scores.saveValues(), this.breachResults.saveValues()]);
+    if (!this.hasUnsavedResults) return;
+    this.hasUnsavedResults = false;
+    try {
+      await this.vault.runTransaction(({ localData }) => writeAuditCache(localData, this.factsByPassword));
+    } catch {
+      this.hasUnsavedResults = true;
+    }
   }
 
   /** Stops all work and keeps its partial results. Call it before the vault closes. */
   close(): void {
     this.lockController.abort();
     void this.saveResults();
+    clearLastScoredPassword();
   }
 
-  private async scoreNewPasswords(slicer: TimeSlicer, onProgress: ProgressListener): Promise<void> {
-    const passwords = Array.from(this.useCounts.keys()).filter(
-      (password) => this.scores.getValue(password) === undefined,
+  private getOrCreateFacts(password: string): PasswordFacts {
+    let facts = this.factsByPassword.get(password);
+    if (!facts) {
+      facts = { ...UNKNOWN_FACTS };
+      this.factsByPassword.set(password, facts);
+    }
+    return facts;
+  }
+
+  private countPasswordUses({ entries }: VaultState): void {
+    this.factsByPassword.forEach((facts) => {
+      facts.useCount = 0;
+    });
+    entries.forEach(({ password }) => {
+      if (password) this.getOrCreateFacts(password).useCount += 1;
+    });
+  }
+
+  /** A trashed entry keeps its results, so that restoring it restores its badge. */
+  private deleteUnusedFacts({ trashedItems }: VaultState): void {
+    const trashedPasswords = new Set(
+      trashedItems.flatMap((item) => (item.kind === "entry" ? item.password : [])),
     );
+    this.factsByPassword.forEach(({ useCount }, password) => {
+      if (useCount > 0 || trashedPasswords.has(password)) return;
+      this.factsByPassword.delete(password);
+      this.hasUnsavedResults = true;
+    });
+  }
+
+  private async scoreNewPasswords(onProgress: ProgressListener): Promise<void> {
+    const passwords: string[] = [];
+    this.factsByPassword.forEach(({ score }, password) => {
+      if (score === null) passwords.push(password);
+    });
+    const slicer = createTimeSlicer(this.lockSignal);
     for (const [passwordIndex, password] of passwords.entries()) {
       if (slicer.isSliceExpired()) {
         // A single changed password reports nothing, so that no progress bar flashes after a save.
         if (passwordIndex > 0) onProgress(passwordIndex / passwords.length);
         await slicer.waitForNextSlice();
       }
-      this.scores.setValue(password, scorePassword(password));
+      this.getOrCreateFacts(password).score = scorePassword(password);
+      this.hasUnsavedResults = true;
     }
   }
-
-  /** A trashed entry keeps its results, so that restoring it restores its badge. */
-  private deleteUnusedResults(trashedItems: Item[]): void {
-    const trashedPasswords = new Set(
-      trashedItems.flatMap((item) => (item.kind === "entry" ? item.password : [])),
-    );
-    const isPasswordUsed = (password: string): boolean =>
-      this.useCounts.has(password) || trashedPasswords.has(password);
-    this.scores.deleteUnusedValues(isPasswordUsed);
-    this.breachResults.deleteUnusedValues(isPasswordUsed);
-  }
-}
-
-async function countPasswordUses(entries: Entry[], slicer: TimeSlicer): Promise<Map<string, number>> {
-  const useCounts = new Map<string, number>();
-  for (const { password } of entries) {
-    if (slicer.isSliceExpired()) await slicer.waitForNextSlice();
-    useCounts.set(password, (useCounts.get(password) ?? 0) + 1);
-  }
-  return useCounts;
 }

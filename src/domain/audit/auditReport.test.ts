@@ -1,6 +1,6 @@
 import { buildEntry } from "@tests/support/builders";
 
-import { addEntryToReport, countFinding, createEmptyReport, listFindings } from "./auditReport";
+import { buildAuditReport, countFinding, listFindings } from "./auditReport";
 
 const YEAR_MS = 365 * 86_400_000;
 const ENTRY = buildEntry({ password: "secret", passwordChangedAt: 0 });
@@ -20,18 +20,15 @@ test("an entry without a password has no finding", () => {
 });
 
 test("an entry with several findings is flagged once", () => {
-  const report = createEmptyReport();
-
-  addEntryToReport(report, ENTRY, WORST_FACTS, 0);
+  const report = buildAuditReport([ENTRY], new Map([["secret", WORST_FACTS]]), 0);
 
   expect(report.flaggedCount).toBe(1);
 });
 
 test("the breached count is unknown, not 0, while a password is unchecked", () => {
-  const report = createEmptyReport();
+  const entries = [ENTRY, buildEntry({ password: "unchecked" })];
 
-  addEntryToReport(report, ENTRY, CLEAN_FACTS, 0);
-  addEntryToReport(report, ENTRY, { ...CLEAN_FACTS, breachResult: undefined }, 0);
+  const report = buildAuditReport(entries, new Map([["secret", CLEAN_FACTS]]), 0);
 
   expect(countFinding(report, "breached")).toBeNull();
 });

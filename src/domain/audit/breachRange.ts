@@ -30,6 +30,6 @@ export function parseBreachRange(body: string): Map<string, number> {
 }
 
 /** A result dated in the future comes from a wrong clock and is not recent. */
-export function isRecentResult(result: BreachResult | undefined, now: number): boolean {
-  return result !== undefined && result.checkedAt <= now && now - result.checkedAt < RECENT_RESULT_AGE_MS;
+export function isRecentResult(result: BreachResult | null, now: number): boolean {
+  return result !== null && result.checkedAt <= now && now - result.checkedAt < RECENT_RESULT_AGE_MS;
 }

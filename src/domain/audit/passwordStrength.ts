@@ -23,3 +23,8 @@ export function scorePassword(password: string): StrengthScore {
   const isShort = Array.from(scoredText).length < MIN_PASSWORD_LENGTH;
   return isShort && score > MAX_WEAK_SCORE ? MAX_WEAK_SCORE : score;
 }
+
+/** zxcvbn keeps its last input, and separately the last repeated substring. Scoring a repeat replaces both. */
+export function clearLastScoredPassword(): void {
+  estimator?.check("aaaa");
+}
