@@ -88,7 +88,7 @@ function Summary({ subscriptions, today }: SummaryProps): ReactNode {
   );
 }
 
-export function SubscriptionsScreen(): ReactNode {
+export function SubscriptionsScreen({ adBanner }: { adBanner: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { entitlement, vault } = useStores();
@@ -147,6 +147,7 @@ export function SubscriptionsScreen(): ReactNode {
       listFooter={
         <>
           <Suggestions />
+          {!isEmpty && adBanner}
           <RateDateNote />
         </>
       }
