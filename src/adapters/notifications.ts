@@ -1,4 +1,3 @@
-import { getCalendars } from "expo-localization";
 import {
   addNotificationResponseReceivedListener,
   AndroidImportance,
@@ -21,6 +20,8 @@ import {
 import { Platform } from "react-native";
 
 import type { NotificationRequest, Notifications } from "@/services/notifications";
+
+import { getTimeZoneName } from "./timeZoneName";
 
 const CHANNEL_ID = "renewals";
 
@@ -50,7 +51,7 @@ async function isChannelBlocked(): Promise<boolean> {
 }
 
 export const notifications: Notifications = {
-  getTimeZone: () => getCalendars()[0].timeZone ?? new Intl.DateTimeFormat().resolvedOptions().timeZone,
+  getTimeZone: getTimeZoneName,
 
   async getPermission() {
     // `status` is not used, because Android reports "denied" before the first prompt.

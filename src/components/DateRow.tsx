@@ -1,4 +1,3 @@
-import { lightFormat } from "date-fns/lightFormat";
 import CalendarIcon from "lucide-react-native/icons/calendar";
 import XIcon from "lucide-react-native/icons/x";
 import { type ReactNode, useState } from "react";
@@ -6,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 
 import { isIsoDate } from "@/domain/isoDate";
+import { getLocalDate } from "@/domain/subscriptions/calendarDate";
 import { useServices } from "@/hooks/appContext";
 import { useDateFormat } from "@/hooks/useDateFormat";
 import { useRowStyle } from "@/ui/Card";
@@ -37,7 +37,7 @@ export function DateRow({ label, value, onChange, onClear, errorMessage }: DateR
 
   function openPicker(): void {
     Keyboard.dismiss();
-    setPickerDate(isoDate ?? lightFormat(Date.now(), "yyyy-MM-dd"));
+    setPickerDate(isoDate ?? getLocalDate(Date.now()));
   }
 
   return (

@@ -1,33 +1,29 @@
-import { useCallback, useSyncExternalStore } from "react";
+import { useEffect, useState } from "react";
 
-import { getLocalDate } from "@/domain/subscriptions/calendarDate";
+import { createTimeZone } from "@/domain/subscriptions/timeZone";
 
 import { useServices } from "./appContext";
 
 const MINUTE_MS = 60_000;
 
-function getToday(): string {
-  return getLocalDate(Date.now());
+function getToday(timeZoneName: string): string {
+  return createTimeZone(timeZoneName).getDate(Date.now());
 }
 
-/** The local ISO date. It is checked each minute and on return to the app, so it also follows a clock change. */
+/** The local ISO date. It is read each minute and on return to the app, so it follows the clock and time zone. */
 export function useToday(): string {
-  const { appLifecycle } = useServices();
-  const subscribe = useCallback(
-    (checkDate: () => void) => {
-      let timer: ReturnType<typeof setTimeout>;
-      function checkEachMinute(): void {
-        checkDate();
-        timer = setTimeout(checkEachMinute, MINUTE_MS - (Date.now() % MINUTE_MS));
-      }
-      checkEachMinute();
-      const unsubscribe = appLifecycle.subscribe(checkDate);
-      return () => {
-        clearTimeout(timer);
-        unsubscribe();
-      };
-    },
-    [appLifecycle],
-  );
-  return useSyncExternalStore(subscribe, getToday);
+  const { appLifecycle, notifications } = useServices();
+  const [today, setToday] = useState(() => getToday(notifications.getTimeZone()));
+
+  useEffect(() => {
+    const updateToday = (): void => setToday(getToday(notifications.getTimeZone()));
+    const timer = setInterval(updateToday, MINUTE_MS);
+    const unsubscribe = appLifecycle.subscribe(updateToday);
+    return () => {
+      clearInterval(timer);
+      unsubscribe();
+    };
+  }, [appLifecycle, notifications]);
+
+  return today;
 }
