@@ -4,7 +4,7 @@ import { formatMoney } from "@/domain/subscriptions/amount";
 import { countDaysBetween } from "@/domain/subscriptions/calendarDate";
 import { getPriceOn } from "@/domain/subscriptions/prices";
 import { type Reminder, REMINDER_HOUR } from "@/domain/subscriptions/reminderPlan";
-import type { NotificationRequest } from "@/services/notifications";
+import type { NotificationRequest, ScheduledNotification } from "@/services/notifications";
 
 interface ReminderTextOptions {
   t: TFunction;
@@ -35,13 +35,27 @@ function formatBody(
   return t(`subscriptions.reminders.detailed.${bodyName}`, { amount });
 }
 
+/** The part of a notification's id that is the same in every time zone. */
+function getIdPrefix({ subscription, reminderDate }: Reminder): string {
+  return `${subscription.id}_${reminderDate}_`;
+}
+
+/** The title is compared too, so that a name does not stay after `showsDetails` is turned off. */
+export function isNotificationOfReminder(
+  { id, title }: ScheduledNotification,
+  reminder: Reminder,
+  options: ReminderTextOptions,
+): boolean {
+  return id.startsWith(getIdPrefix(reminder)) && title === formatTitle(reminder, options);
+}
+
 export function createReminderNotification(
   reminder: Reminder,
   options: ReminderTextOptions,
 ): NotificationRequest {
   const { subscription, reminderDate, triggerAt } = reminder;
   return {
-    id: `${subscription.id}_${triggerAt}`,
+    id: `${getIdPrefix(reminder)}${triggerAt}`,
     title: formatTitle(reminder, options),
     body: formatBody(reminder, options),
     itemId: subscription.id,

@@ -1,12 +1,11 @@
 import { waitFor } from "@testing-library/react-native";
 import { buildSubscription } from "@tests/support/builders";
+import { setUpFakeServer } from "@tests/support/fakeServer";
+import { setClock } from "@tests/support/setClock";
+import { createPairedPhone, createSyncedPhone, syncPhones } from "@tests/support/syncPhones";
 import { createTestVault } from "@tests/support/testVault";
 
 import { createFakeNotifications } from "../../dev/fakeNotifications";
-
-function setClock(time) {
-  jest.spyOn(Date, "now").mockReturnValue(Date.parse(time));
-}
 
 async function createScheduledVault() {
   setClock("2027-01-08T12:00Z");
@@ -109,6 +108,36 @@ test("restoring from the trash schedules the reminders again", async () => {
   await expectFirstTrigger(notifications, "2027-01-12T09:00Z");
 });
 
+test("restoring a backup reschedules the reminder", async () => {
+  const { stores, notifications, subscriptionId } = await createScheduledVault();
+  const password = "maple orbit cactus lantern";
+  const backup = await stores.backup.openBackup(await stores.backup.createBackup(password), password);
+  await stores.vault.updateItems([subscriptionId], { remindDaysBefore: 1 });
+  await stores.reminders.reconcileReminders();
+
+  await stores.backup.restoreBackup(backup, "replace");
+
+  await expectFirstTrigger(notifications, "2027-01-12T09:00Z");
+});
+
+describe("with sync", () => {
+  setUpFakeServer();
+
+  test("an edit on another phone reschedules the reminder", async () => {
+    setClock("2027-01-08T12:00Z");
+    const subscription = buildSubscription();
+    const firstPhone = await createSyncedPhone({ items: [subscription] });
+    const secondPhone = await createPairedPhone(firstPhone);
+    secondPhone.services.notifications.timeZone = "UTC";
+    await secondPhone.stores.reminders.reconcileReminders();
+
+    await firstPhone.stores.vault.updateItems([subscription.id], { remindDaysBefore: 1 });
+    await syncPhones(firstPhone, secondPhone);
+
+    await expectFirstTrigger(secondPhone.services.notifications, "2027-01-14T09:00Z");
+  });
+});
+
 test("returning to the app in another time zone moves the reminders", async () => {
   const { services, notifications } = await createScheduledVault();
 
@@ -155,6 +184,45 @@ test("a due reminder that the system has not yet delivered is kept", async () =>
   await stores.reminders.reconcileReminders();
 
   await expectFirstTrigger(notifications, "2027-01-12T09:00Z");
+});
+
+test("a reminder is kept when 09:00 has passed only in the new time zone", async () => {
+  const { stores, notifications } = await createScheduledVault();
+
+  setClock("2027-01-12T05:00Z");
+  notifications.timeZone = "Asia/Tokyo";
+  await stores.reminders.reconcileReminders();
+
+  await expectFirstTrigger(notifications, "2027-01-12T09:00Z");
+});
+
+test("turning details off also removes the name from an undelivered reminder", async () => {
+  const { stores, notifications } = await createScheduledVault();
+  await stores.settings.updateSettings({ showReminderDetails: true });
+  await stores.reminders.reconcileReminders();
+
+  setClock("2027-01-12T09:10Z");
+  await stores.settings.updateSettings({ showReminderDetails: false });
+  await stores.reminders.reconcileReminders();
+
+  expect(JSON.stringify(await notifications.listScheduled())).not.toContain("Netflix");
+});
+
+test("unlocking right after a yearly reminder schedules the next one in a full plan", async () => {
+  const { stores, notifications, subscriptionId } = await createScheduledVault();
+  await stores.vault.updateItems([subscriptionId], { cycle: "yearly" });
+  await stores.vault.saveItems([
+    buildSubscription({ cycle: "weekly" }),
+    buildSubscription({ cycle: "weekly" }),
+  ]);
+
+  setClock("2027-01-12T09:10Z");
+  await stores.reminders.reconcileReminders();
+
+  expect((await notifications.listScheduled()).at(-1)).toMatchObject({
+    itemId: subscriptionId,
+    triggerAt: Date.parse("2028-01-12T09:00Z"),
+  });
 });
 
 test("a delivered reminder is not scheduled again", async () => {

@@ -1,18 +1,17 @@
 import { createStore } from "zustand/vanilla";
 
-import { planReminders } from "@/domain/subscriptions/reminderPlan";
+import { listOverdueReminders, planReminders } from "@/domain/subscriptions/reminderPlan";
+import type { Subscription } from "@/domain/subscriptions/subscription";
 import type { Services } from "@/services";
-import type { NotificationPermission, NotificationRequest, Notifications } from "@/services/notifications";
+import type { NotificationPermission } from "@/services/notifications";
 import { createTaskQueue } from "@/storage/taskQueue";
 
 import type { CoreStores } from "./coreStores";
-import { createReminderNotification } from "./reminderNotification";
+import { createReminderNotification, isNotificationOfReminder } from "./reminderNotification";
 import { ignoreError, type ReadonlyStore } from "./store";
 
 /** Keeps planning out of the frames that follow a save or an unlock, and merges a burst of changes. */
 const RECONCILE_DELAY_MS = 300;
-/** Android can deliver this long after the trigger, so a reminder that was just due is not cancelled. */
-const MAX_DELIVERY_DELAY_MS = 3_600_000;
 
 interface ReminderState {
   permission: NotificationPermission;
@@ -25,21 +24,6 @@ export interface ReminderStore extends ReadonlyStore<ReminderState> {
   reconcileReminders: () => Promise<void>;
   /** Shows the system's prompt, unless the user has already answered it. It never rejects. */
   requestPermission: () => Promise<void>;
-}
-
-async function replaceScheduledNotifications(
-  notifications: Notifications,
-  requests: NotificationRequest[],
-): Promise<void> {
-  const scheduledNotifications = await notifications.listScheduled();
-  for (const { id } of scheduledNotifications) {
-    if (!requests.some((request) => request.id === id)) await notifications.cancelNotification(id);
-  }
-  for (const request of requests) {
-    const scheduled = scheduledNotifications.find(({ id }) => id === request.id);
-    const isCurrent = scheduled?.title === request.title && scheduled.body === request.body;
-    if (!isCurrent && request.triggerAt > Date.now()) await notifications.scheduleNotification(request);
-  }
 }
 
 export function createReminderStore(
@@ -55,6 +39,36 @@ export function createReminderStore(
     return notifications.registerChannel(locale.i18n.t("subscriptions.reminders.channelName"));
   }
 
+  async function replaceNotifications(subscriptions: Subscription[]): Promise<void> {
+    const scheduledNotifications = await notifications.listScheduled();
+    const now = Date.now();
+    const timeZoneName = notifications.getTimeZone();
+    const textOptions = {
+      t: locale.i18n.t,
+      formatLocale: locale.getState().formatLocale,
+      showsDetails: settings.getState().showReminderDetails,
+    };
+    const overdueReminders = listOverdueReminders(subscriptions, now, timeZoneName);
+    const requests = planReminders(subscriptions, now, timeZoneName).map((reminder) =>
+      createReminderNotification(reminder, textOptions),
+    );
+
+    for (const scheduled of scheduledNotifications) {
+      const isPlanned = requests.some((request) => request.id === scheduled.id);
+      const isOverdue = overdueReminders.some((reminder) =>
+        isNotificationOfReminder(scheduled, reminder, textOptions),
+      );
+      if (!isPlanned && !isOverdue) await notifications.cancelNotification(scheduled.id);
+    }
+
+    if (requests.length > 0) await registerChannel();
+    for (const request of requests) {
+      const scheduled = scheduledNotifications.find(({ id }) => id === request.id);
+      const isCurrent = scheduled?.title === request.title && scheduled.body === request.body;
+      if (!isCurrent) await notifications.scheduleNotification(request);
+    }
+  }
+
   function reconcileReminders(): Promise<void> {
     return session.getState().status === "unlocked" ? enqueueReconciliation() : Promise.resolve();
   }
@@ -67,18 +81,7 @@ export function createReminderStore(
     return enqueueTask(async () => {
       const permission = await notifications.getPermission();
       store.setState({ permission });
-      const reminders =
-        permission === "granted"
-          ? planReminders(subscriptions, Date.now() - MAX_DELIVERY_DELAY_MS, notifications.getTimeZone())
-          : [];
-      const textOptions = {
-        t: locale.i18n.t,
-        formatLocale: locale.getState().formatLocale,
-        showsDetails: settings.getState().showReminderDetails,
-      };
-      const requests = reminders.map((reminder) => createReminderNotification(reminder, textOptions));
-      if (requests.length > 0) await registerChannel();
-      await replaceScheduledNotifications(notifications, requests);
+      await replaceNotifications(permission === "granted" ? subscriptions : []);
     }).then(
       () => store.setState({ hasSchedulingFailed: false }),
       () => store.setState({ hasSchedulingFailed: true }),

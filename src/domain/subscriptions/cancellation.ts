@@ -1,8 +1,8 @@
-import type Big from "big.js";
+import Big from "big.js";
 
 import { type Conversion, convertAmount } from "./exchangeRates";
-import { getYearlyCost, sumAmounts } from "./prices";
-import { findNextRenewal } from "./renewals";
+import { CYCLES_PER_YEAR, getPriceOn, sumAmounts } from "./prices";
+import { addCycles, findNextRenewal, listRenewalDates } from "./renewals";
 import type { Subscription } from "./subscription";
 
 export const RESUMPTION_CHANGES = { active: true, cancellationDate: null } satisfies Partial<Subscription>;
@@ -11,10 +11,17 @@ export function getCancellationChanges(today: string): Partial<Subscription> {
   return { active: false, cancellationDate: today };
 }
 
-/** A year at the price of the next charge that cancelling avoids, in the subscription's currency. */
+/** The charges that cancelling avoids in a year, at the price of the next one, in the subscription's currency. */
 export function getYearlySaving(subscription: Subscription, today: string): Big {
-  const avoidedRenewal = findNextRenewal({ ...subscription, active: true }, today);
-  return getYearlyCost(subscription, avoidedRenewal ?? today);
+  const resumedSubscription = { ...subscription, ...RESUMPTION_CHANGES };
+  const nextRenewal = findNextRenewal(resumedSubscription, today) ?? today;
+  const avoidedDates = listRenewalDates(
+    resumedSubscription,
+    nextRenewal,
+    addCycles(nextRenewal, "yearly", 1),
+  );
+  const chargeCount = Math.min(avoidedDates.length, CYCLES_PER_YEAR[subscription.cycle]);
+  return new Big(getPriceOn(subscription, nextRenewal)).times(chargeCount);
 }
 
 /** Of all cancelled subscriptions, in the home currency. */

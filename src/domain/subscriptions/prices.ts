@@ -3,7 +3,7 @@ import Big from "big.js";
 import type { Subscription } from "./subscription";
 
 const MONTHS_PER_YEAR = 12;
-const CYCLES_PER_YEAR = { weekly: 52, monthly: 12, quarterly: 4, yearly: 1 } as const;
+export const CYCLES_PER_YEAR = { weekly: 52, monthly: 12, quarterly: 4, yearly: 1 } as const;
 
 export interface PricePeriod {
   amount: string;

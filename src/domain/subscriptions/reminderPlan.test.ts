@@ -15,12 +15,12 @@ const NOW = Date.parse("2027-01-08T12:00Z");
 
 function buildMonthlySubscriptions(count) {
   return Array.from({ length: count }, (_, index) =>
-    buildSubscription({ nextRenewal: `2027-01-${15 + (index % 15)}` }),
+    buildSubscription({ createdAt: NOW, nextRenewal: `2027-01-${15 + (index % 15)}` }),
   );
 }
 
 function planFirstReminder(values, now, timeZone = "UTC") {
-  const [reminder] = planReminders([buildSubscription({ updatedAt: NOW, ...values })], now, timeZone);
+  const [reminder] = planReminders([buildSubscription({ createdAt: NOW, ...values })], now, timeZone);
   return new Date(reminder.triggerAt).toISOString();
 }
 
@@ -51,9 +51,40 @@ test("a trial shorter than its reminder period is announced the next morning", (
   );
 });
 
+test("a subscription added after its reminder time is announced the next morning", () => {
+  const values = { cycle: "yearly", nextRenewal: "2027-01-28", remindDaysBefore: 30 };
+
+  expect(planFirstReminder(values, NOW)).toBe("2027-01-09T09:00:00.000Z");
+});
+
+test("an edit that moves the reminder into the past is announced the next morning", () => {
+  const values = { createdAt: 0, rescheduledAt: NOW, remindDaysBefore: 14 };
+
+  expect(planFirstReminder(values, NOW)).toBe("2027-01-09T09:00:00.000Z");
+});
+
+test("an edit of another field does not repeat a trial's reminder", () => {
+  const editedAt = Date.parse("2027-01-19T10:00Z");
+
+  expect(planFirstReminder({ trialEndDate: "2027-01-22", updatedAt: editedAt }, editedAt)).toBe(
+    "2027-02-19T09:00:00.000Z",
+  );
+});
+
+test("a late reminder and a regular one on the same day are one reminder", () => {
+  const subscription = buildSubscription({ createdAt: NOW, cycle: "weekly", remindDaysBefore: 13 });
+
+  const reminders = planReminders([subscription], NOW, "UTC");
+
+  expect(reminders.slice(0, 2)).toMatchObject([
+    { reminderDate: "2027-01-09", renewalDate: "2027-01-15" },
+    { reminderDate: "2027-01-16" },
+  ]);
+});
+
 test("a reminder period can be longer than the cycle", () => {
   const [reminder] = planReminders(
-    [buildSubscription({ cycle: "weekly", remindDaysBefore: 30 })],
+    [buildSubscription({ createdAt: 0, cycle: "weekly", remindDaysBefore: 30 })],
     NOW,
     "UTC",
   );
@@ -79,7 +110,11 @@ test("at most 60 reminders are planned", () => {
 });
 
 test("a distant next reminder is chosen before the later ones of other subscriptions", () => {
-  const yearlySubscription = buildSubscription({ cycle: "yearly", nextRenewal: "2027-12-20" });
+  const yearlySubscription = buildSubscription({
+    createdAt: NOW,
+    cycle: "yearly",
+    nextRenewal: "2027-12-20",
+  });
 
   const reminders = planReminders([...buildMonthlySubscriptions(40), yearlySubscription], NOW, "UTC");
 
@@ -93,7 +128,11 @@ test("only the last reminder asks the user to open the app", () => {
 });
 
 test("the last reminder before an omitted one also asks the user to open the app", () => {
-  const yearlySubscription = buildSubscription({ cycle: "yearly", nextRenewal: "2027-12-20" });
+  const yearlySubscription = buildSubscription({
+    createdAt: NOW,
+    cycle: "yearly",
+    nextRenewal: "2027-12-20",
+  });
 
   const reminders = planReminders([...buildMonthlySubscriptions(15), yearlySubscription], NOW, "UTC");
 
@@ -106,7 +145,7 @@ describe("in every time zone", () => {
     .tuple(scheduleArbitrary, fc.nat(30), dateArbitrary, fc.nat(86_399_999), timeZoneArbitrary)
     .map(([schedule, remindDaysBefore, date, timeOfDayMs, timeZone]) => {
       const now = Date.parse(date) + timeOfDayMs;
-      const subscription = buildSubscription({ ...schedule, remindDaysBefore });
+      const subscription = buildSubscription({ ...schedule, remindDaysBefore, createdAt: 0 });
       // Swedish prints "2027-01-31 09:00".
       const localFormat = new Intl.DateTimeFormat("sv", { timeZone, dateStyle: "short", timeStyle: "short" });
       return { subscription, now, localFormat, reminders: planReminders([subscription], now, timeZone) };

@@ -9,6 +9,8 @@ export const REMINDER_HOUR = 9;
 const MAX_REMINDER_COUNT = 60;
 /** How far past its next renewal a subscription is planned. */
 const PLANNED_MONTH_COUNT = 24;
+/** The greatest difference between two time zones, from UTC-11 to UTC+14. */
+const MAX_OVERDUE_MS = 25 * 3_600_000;
 
 interface DatedReminder {
   subscription: Subscription;
@@ -22,15 +24,29 @@ export interface Reminder extends DatedReminder {
   asksToOpenApp: boolean;
 }
 
-/** A trial can be shorter than its reminder period. It is then announced on the day after it was saved. */
-function getReminderDate(subscription: Subscription, renewalDate: string, timeZone: TimeZone): string {
-  const reminderDate = addCalendarDays(renewalDate, -subscription.remindDaysBefore);
-  if (renewalDate !== subscription.trialEndDate) return reminderDate;
-  if (timeZone.getTimestamp(reminderDate, REMINDER_HOUR) > subscription.updatedAt) return reminderDate;
-  return getEarlierDate(addCalendarDays(timeZone.getDate(subscription.updatedAt), 1), renewalDate);
+function compareReminders(first: DatedReminder, second: DatedReminder): number {
+  return compareDates(first.reminderDate, second.reminderDate);
 }
 
-/** The subscription's first reminder on or after `fromDate`, then about `laterCount` more. */
+function getReminderDate({ remindDaysBefore }: Subscription, renewalDate: string): string {
+  return addCalendarDays(renewalDate, -remindDaysBefore);
+}
+
+/** A renewal that was entered after its reminder time, as a short trial often is, is announced the next day. */
+function findLateReminder(
+  subscription: Subscription,
+  fromDate: string,
+  timeZone: TimeZone,
+): DatedReminder | null {
+  const enteredAt = subscription.rescheduledAt ?? subscription.createdAt;
+  const reminderDate = addCalendarDays(timeZone.getDate(enteredAt), 1);
+  const renewalDate = reminderDate >= fromDate ? findNextRenewal(subscription, reminderDate) : null;
+  if (!renewalDate) return null;
+  const regularTriggerAt = timeZone.getTimestamp(getReminderDate(subscription, renewalDate), REMINDER_HOUR);
+  return regularTriggerAt <= enteredAt ? { subscription, renewalDate, reminderDate } : null;
+}
+
+/** The subscription's first reminder on or after `fromDate`, then about `laterCount` more, at most one a day. */
 function listReminders(
   subscription: Subscription,
   fromDate: string,
@@ -44,17 +60,15 @@ function listReminders(
     addCycles(firstRenewal, subscription.cycle, laterCount + 1),
     addCalendarMonths(firstRenewal, PLANNED_MONTH_COUNT),
   );
-  return listRenewalDates(subscription, fromDate, toDate)
+  const lateReminder = findLateReminder(subscription, fromDate, timeZone);
+  const regularReminders = listRenewalDates(subscription, firstRenewal, toDate)
     .map((renewalDate) => ({
       subscription,
       renewalDate,
-      reminderDate: getReminderDate(subscription, renewalDate, timeZone),
+      reminderDate: getReminderDate(subscription, renewalDate),
     }))
-    .filter(({ reminderDate }) => reminderDate >= fromDate);
-}
-
-function compareReminders(first: DatedReminder, second: DatedReminder): number {
-  return compareDates(first.reminderDate, second.reminderDate);
+    .filter(({ reminderDate }) => reminderDate !== lateReminder?.reminderDate);
+  return lateReminder ? [lateReminder, ...regularReminders].sort(compareReminders) : regularReminders;
 }
 
 /**
@@ -87,4 +101,18 @@ export function planReminders(subscriptions: Subscription[], now: number, timeZo
         !nextReminder || (firstOmitted !== undefined && compareReminders(firstOmitted, nextReminder) < 0),
     };
   });
+}
+
+/**
+ * The reminders before `now` that the system may not have delivered yet: Android delivers late, and after
+ * a move to the east 09:00 can have passed in the new time zone only.
+ */
+export function listOverdueReminders(
+  subscriptions: Subscription[],
+  now: number,
+  timeZoneName: string,
+): Reminder[] {
+  return planReminders(subscriptions, now - MAX_OVERDUE_MS, timeZoneName).filter(
+    ({ triggerAt }) => triggerAt <= now,
+  );
 }

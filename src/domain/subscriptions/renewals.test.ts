@@ -10,6 +10,7 @@ import { add } from "date-fns/add";
 import { lightFormat } from "date-fns/lightFormat";
 import fc from "fast-check";
 
+import { compareDates } from "./calendarDate";
 import { findNextRenewal, listRenewalDates } from "./renewals";
 
 function buildSchedule(startDate, values = {}) {
@@ -59,6 +60,28 @@ test("nextRenewal is the anchor when it is off startDate's schedule", () => {
   expect(listRenewalDates(subscription, "2027-01-01", "2027-03-31")).toEqual(["2027-02-10", "2027-03-10"]);
 });
 
+test("a subscription needs no trial, end date or price changes", () => {
+  const subscription = {
+    id: "0b6f3c1e-52a7-4d09-9a53-7c1d2e8f4a60",
+    name: "Example Plus",
+    amount: "10",
+    currency: "USD",
+    cycle: "quarterly",
+    startDate: "2026-11-30",
+    nextRenewal: "2027-02-28",
+    remindDaysBefore: 3,
+    active: true,
+  };
+
+  expect(listRenewalDates(subscription, "2027-01-01", "2027-06-30")).toEqual(["2027-02-28", "2027-05-30"]);
+});
+
+test("a trashed subscription has no renewals", () => {
+  expect(listRenewalDates(buildSchedule("2027-01-15", { deletedAt: 1 }), "2027-01-01", "2027-12-31")).toEqual(
+    [],
+  );
+});
+
 test("both ends of the range are included", () => {
   const subscription = buildSchedule("2027-01-04", { cycle: "weekly" });
 
@@ -97,7 +120,7 @@ test("renewal dates equal those of date-fns in every time zone", () => {
       dateArbitrary,
       timeZoneArbitrary,
       (schedule, firstDate, secondDate, timeZone) => {
-        const [fromDate, toDate] = [firstDate, secondDate].sort();
+        const [fromDate, toDate] = [firstDate, secondDate].sort(compareDates);
         setTimeZone(timeZone);
 
         expect(listRenewalDates(schedule, fromDate, toDate)).toEqual(

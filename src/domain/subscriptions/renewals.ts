@@ -1,3 +1,4 @@
+import { isTrashed } from "../itemBase";
 import {
   addCalendarDays,
   addCalendarMonths,
@@ -12,7 +13,7 @@ const MONTHS_PER_CYCLE = { monthly: 1, quarterly: 3, yearly: 12 } as const;
 
 type Schedule = Pick<
   Subscription,
-  "active" | "cycle" | "startDate" | "nextRenewal" | "trialEndDate" | "endDate"
+  "active" | "cycle" | "startDate" | "nextRenewal" | "trialEndDate" | "endDate" | "deletedAt"
 >;
 
 export interface Renewal {
@@ -52,7 +53,7 @@ function getAnchorDate(schedule: Schedule): string {
  * The list, the forecast and the reminders take every date from here.
  */
 export function listRenewalDates(subscription: Schedule, fromDate: string, toDate: string): string[] {
-  if (!subscription.active) return [];
+  if (!subscription.active || isTrashed(subscription)) return [];
   const { cycle, endDate } = subscription;
   const anchorDate = getAnchorDate(subscription);
   const rangeStart = getLaterDate(fromDate, getEarliestRenewal(subscription));

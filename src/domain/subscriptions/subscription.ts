@@ -37,6 +37,8 @@ export interface Subscription extends ItemBase {
   endDate?: string | null;
   /** The day on which the user cancelled. It is set only while `active` is false. */
   cancellationDate?: string | null;
+  /** When an edit last moved the next reminder, in epoch milliseconds. */
+  rescheduledAt?: number;
   /** Oldest first. */
   priceChanges?: PriceChange[];
 }

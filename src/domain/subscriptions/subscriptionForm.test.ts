@@ -4,10 +4,11 @@ import { getFormChanges, getFormValues, suggestNextRenewal } from "./subscriptio
 import { createSubscriptionSchema } from "./subscriptionSchema";
 
 const TODAY = "2027-02-20";
+const NOW = Date.parse("2027-02-20T12:00Z");
 
 function getChanges(editedValues, storedValues = {}) {
   const initialValues = getFormValues(buildSubscription(storedValues), TODAY, "de");
-  return getFormChanges(initialValues, { ...initialValues, ...editedValues }, "de");
+  return getFormChanges({ ...initialValues, ...editedValues, initialValues }, "de", NOW);
 }
 
 test("a renewal that has advanced is not an edit", () => {
@@ -22,13 +23,17 @@ test("a new cycle starts from the renewal that the form shows", () => {
   expect(getChanges({ cycle: "yearly" })).toEqual({ cycle: "yearly", nextRenewal: "2027-03-15" });
 });
 
+test("a new reminder period records the time of the edit", () => {
+  expect(getChanges({ remindDaysBefore: 30 })).toEqual({ remindDaysBefore: 30, rescheduledAt: NOW });
+});
+
 test("moving the end of a trial moves the first charge", () => {
   const changes = getChanges(
     { nextRenewal: "2027-02-25" },
     { nextRenewal: "2027-03-01", trialEndDate: "2027-03-01" },
   );
 
-  expect(changes).toEqual({ nextRenewal: "2027-02-25", trialEndDate: "2027-02-25" });
+  expect(changes).toEqual({ nextRenewal: "2027-02-25", trialEndDate: "2027-02-25", rescheduledAt: NOW });
 });
 
 test("activating a cancelled subscription clears its cancellation", () => {
@@ -60,13 +65,16 @@ test.each([
   [{ name: "  " }, "nameRequired"],
   [{ amount: "-5" }, "amountInvalid"],
   [{ amount: "9.999" }, "amountTooPrecise"],
+  [{ amount: "15.000", currency: "IDR" }, "amountTooPrecise"],
+  [{ amount: "1.000", currency: "JPY" }, "amountHasDecimals"],
   [{ amount: "9.5", currency: "JPY" }, "amountHasDecimals"],
   [{ nextRenewal: "2027-01-14" }, "dateBeforeStart"],
   [{ endDate: "2027-01-14" }, "dateBeforeStart"],
   [{ priceChanges: [{ ...priceChange, amount: "" }] }, "amountInvalid"],
   [{ priceChanges: [priceChange, priceChange] }, "dateDuplicated"],
 ])("%j is rejected with %s", (values, expectedCode) => {
-  const formValues = { ...getFormValues(buildSubscription(), TODAY, "en"), ...values };
+  const initialValues = getFormValues(buildSubscription(), TODAY, "en");
+  const form = { ...initialValues, ...values, initialValues };
 
-  expect(() => createSubscriptionSchema("en").validateSync(formValues)).toThrow(expectedCode);
+  expect(() => createSubscriptionSchema("en").validateSync(form)).toThrow(expectedCode);
 });

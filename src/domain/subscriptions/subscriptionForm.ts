@@ -1,15 +1,21 @@
 import { dequal } from "dequal/lite";
 
 import type { Entry } from "../entries/entry";
+import type { ItemBase } from "../itemBase";
 import { formatAmountInput, parseAmount } from "./amount";
 import { addCalendarDays, compareDates, getLaterDate } from "./calendarDate";
 import type { CurrencyCode } from "./currency";
 import { addCycles, findNextRenewal, isInTrial } from "./renewals";
-import { DEFAULT_REMIND_DAYS_BEFORE, type PriceChange, type Subscription } from "./subscription";
+import {
+  createSubscription,
+  DEFAULT_REMIND_DAYS_BEFORE,
+  type PriceChange,
+  type Subscription,
+} from "./subscription";
 import { findServiceName } from "./suggestions";
 
 type EditableFields = Required<
-  Omit<Subscription, "id" | "kind" | "createdAt" | "updatedAt" | "deletedAt" | "cancellationDate">
+  Omit<Subscription, keyof ItemBase | "kind" | "cancellationDate" | "rescheduledAt">
 >;
 
 /** Amounts are text as the user typed it. */
@@ -18,6 +24,11 @@ export interface SubscriptionFormValues extends Omit<EditableFields, "trialEndDa
   isInTrial: boolean;
   /** True until the user picks `nextRenewal`. Meanwhile it follows the start date and the cycle. */
   isRenewalSuggested: boolean;
+}
+
+export interface SubscriptionForm extends SubscriptionFormValues {
+  /** The values when editing began. They are part of the form so that a restored draft keeps them. */
+  initialValues: SubscriptionFormValues;
 }
 
 export function getNewFormValues(
@@ -80,7 +91,8 @@ export function suggestNextRenewal(
   today: string,
 ): string {
   const fromDate = startDate === today ? addCalendarDays(today, 1) : today;
-  return findNextRenewal({ active: true, cycle, startDate, nextRenewal: startDate }, fromDate) ?? startDate;
+  const schedule = { active: true, deletedAt: null, cycle, startDate, nextRenewal: startDate };
+  return findNextRenewal(schedule, fromDate) ?? startDate;
 }
 
 /** Starts at the next renewal, or one cycle after the latest change. */
@@ -99,7 +111,7 @@ function parseValidAmount(text: string, locale: string): string {
 }
 
 /** `values` must have passed the form's schema. */
-export function parseFormValues(values: SubscriptionFormValues, locale: string): EditableFields {
+function parseFormValues(values: SubscriptionFormValues, locale: string): EditableFields {
   const { isInTrial: hasTrial, isRenewalSuggested: _isRenewalSuggested, ...fields } = values;
   return {
     ...fields,
@@ -111,14 +123,23 @@ export function parseFormValues(values: SubscriptionFormValues, locale: string):
   };
 }
 
+export function createSubscriptionFromForm(
+  id: string,
+  { initialValues: _initialValues, ...values }: SubscriptionForm,
+  locale: string,
+  now: number,
+): Subscription {
+  return createSubscription(id, now, parseFormValues(values, locale));
+}
+
 /**
  * Only the fields that the user edited. An untouched schedule therefore keeps its anchor, and a change
  * that sync brought in while the form was open survives.
  */
 export function getFormChanges(
-  initialValues: SubscriptionFormValues,
-  values: SubscriptionFormValues,
+  { initialValues, ...values }: SubscriptionForm,
   locale: string,
+  now: number,
 ): Partial<Subscription> {
   const { trialEndDate, ...fields } = parseFormValues(values, locale);
   const isEdited = (name: keyof SubscriptionFormValues): boolean =>
@@ -129,5 +150,6 @@ export function getFormChanges(
     changes.nextRenewal = fields.nextRenewal;
   if (values.isInTrial || initialValues.isInTrial) changes.trialEndDate = trialEndDate;
   if (isEdited("active")) changes.cancellationDate = null;
+  if (isEdited("nextRenewal") || isEdited("remindDaysBefore")) changes.rescheduledAt = now;
   return changes;
 }

@@ -2,6 +2,7 @@ import Big from "big.js";
 import {
   array,
   boolean,
+  mixed,
   number,
   object,
   type ObjectSchema,
@@ -13,10 +14,11 @@ import {
 import { parseAmount } from "./amount";
 import { CURRENCY_CODES, getFractionDigitCount } from "./currency";
 import { BILLING_CYCLES, MAX_REMIND_DAYS_BEFORE } from "./subscription";
-import type { SubscriptionFormValues } from "./subscriptionForm";
+import type { SubscriptionForm, SubscriptionFormValues } from "./subscriptionForm";
 
 const MAX_NAME_LENGTH = 200;
 const MAX_NOTES_LENGTH = 50_000;
+const THREE_DECIMALS_PATTERN = /\.\d{3}/;
 
 export type SubscriptionErrorCode =
   | "nameRequired"
@@ -34,7 +36,8 @@ function getRootValues(context: TestContext): SubscriptionFormValues {
 function findAmountError(text: string, digitCount: number, locale: string): SubscriptionErrorCode | null {
   const amount = parseAmount(text, locale);
   if (amount === null) return "amountInvalid";
-  if (new Big(amount).round(digitCount).eq(amount)) return null;
+  // Three decimals, as in "15.000", are more likely another locale's thousands.
+  if (new Big(amount).round(digitCount).eq(amount) && !THREE_DECIMALS_PATTERN.test(amount)) return null;
   return digitCount === 0 ? "amountHasDecimals" : "amountTooPrecise";
 }
 
@@ -56,7 +59,7 @@ function isUniqueChangeDate(date: string, context: TestContext): boolean {
 }
 
 /** Every message that the editor's controls can cause is a SubscriptionErrorCode. */
-export function createSubscriptionSchema(locale: string): ObjectSchema<SubscriptionFormValues> {
+export function createSubscriptionSchema(locale: string): ObjectSchema<SubscriptionForm> {
   const dateSchema = string().defined().test("order", "dateBeforeStart", isOnOrAfterStart);
   const itemIdSchema = string().nullable().defined();
   return object({
@@ -81,5 +84,6 @@ export function createSubscriptionSchema(locale: string): ObjectSchema<Subscript
     paymentCardId: itemIdSchema,
     active: boolean().required(),
     notes: string().defined().max(MAX_NOTES_LENGTH, "textTooLong"),
+    initialValues: mixed<SubscriptionFormValues>().required(),
   });
 }

@@ -5,12 +5,13 @@ import { useTranslation } from "react-i18next";
 
 import { CurrencySelectRow } from "@/components/CurrencySelectRow";
 import { EditorScreen } from "@/components/EditorScreen";
-import { createSubscription, type Subscription } from "@/domain/subscriptions/subscription";
+import type { Subscription } from "@/domain/subscriptions/subscription";
 import {
+  createSubscriptionFromForm,
   getFormChanges,
   getFormValues,
   getNewFormValues,
-  parseFormValues,
+  type SubscriptionForm,
   type SubscriptionFormValues,
 } from "@/domain/subscriptions/subscriptionForm";
 import { createSubscriptionSchema } from "@/domain/subscriptions/subscriptionSchema";
@@ -84,17 +85,17 @@ export function SubscriptionEditorScreen({ route }: ScreenProps<"SubscriptionEdi
       : getNewFormValues(settings.getState().homeCurrency, today, login),
   );
   const resolver = useMemo(() => yupResolver(createSubscriptionSchema(locale)), [locale]);
-  const form = useForm<SubscriptionFormValues>({ defaultValues: initialValues, resolver });
+  const form = useForm<SubscriptionForm>({ defaultValues: { ...initialValues, initialValues }, resolver });
 
   /** If another phone deleted the subscription meanwhile, saving restores it or adds it again. */
-  async function saveValues(values: SubscriptionFormValues): Promise<void> {
+  async function saveValues(values: SubscriptionForm): Promise<void> {
     if (subscription) {
-      const changes = getFormChanges(initialValues, values, locale);
+      const changes = getFormChanges(values, locale, Date.now());
       await vault.updateItems([subscription.id], { ...changes, deletedAt: null });
       return;
     }
     await vault.saveItems([
-      createSubscription(cryptography.createUuid(), Date.now(), parseFormValues(values, locale)),
+      createSubscriptionFromForm(cryptography.createUuid(), values, locale, Date.now()),
     ]);
     usageEvents.recordEvent("subscription_created");
     if (values.active) void reminders.requestPermission();
