@@ -19,6 +19,7 @@ export const environment: DevEnvironment = {
     apiUrl: new URLSearchParams(location.search).get("apiUrl") ?? getDevApiUrl(location.hostname),
     openSqlConnection: openBrowserSqlConnection,
     getDeviceLocales: getLocales,
+    getUptimeMs: () => performance.now(),
     keychain: AsyncStorage,
     preferences: AsyncStorage,
     appLifecycle,

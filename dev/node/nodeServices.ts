@@ -40,6 +40,7 @@ export function createNodeServices(databasePath = ":memory:"): NodeServices {
     sqlite,
     openSqlConnection: async () => createSqlConnection(sqlite),
     getDeviceLocales: () => [{ languageTag: "en-US", currencyCode: "USD" }],
+    getUptimeMs: () => performance.now(),
     keychain,
     preferences: createMemoryStorage(),
     appLifecycle: createFakeAppLifecycle(),

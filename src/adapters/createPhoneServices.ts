@@ -3,6 +3,7 @@ import { getLocales } from "expo-localization";
 
 import type { Services } from "@/services";
 
+import { KeyduePrivacy } from "../../modules/keydue-privacy";
 import { ads } from "./ads";
 import { createAnalytics } from "./analytics";
 import { appLifecycle } from "./appLifecycle";
@@ -26,6 +27,7 @@ export function createPhoneServices(apiUrl: string | null): Services {
     apiUrl,
     openSqlConnection,
     getDeviceLocales: getLocales,
+    getUptimeMs: () => KeyduePrivacy.getUptimeMs(),
     keychain,
     preferences: AsyncStorage,
     ads,

@@ -30,6 +30,8 @@ export interface Services {
   openSqlConnection: () => Promise<SqlConnection>;
   /** In the user's order of preference. */
   getDeviceLocales: () => DeviceLocale[];
+  /** Counts through sleep, and the user cannot set it. */
+  getUptimeMs: () => number;
   keychain: KeyValueStorage;
   /** Unencrypted: for non-secret settings and rates only. */
   preferences: KeyValueStorage;
