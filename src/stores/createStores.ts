@@ -4,6 +4,7 @@ import { type AuditStore, createAuditStore } from "./auditStore";
 import { type AutofillStore, createAutofillStore } from "./autofillStore";
 import { type BackupStore, createBackupStore } from "./backupStore";
 import { type CoreStores, createCoreStores } from "./coreStores";
+import { createGeneratorStore, type GeneratorStore } from "./generatorStore";
 import { createRatesStore, type RatesStore } from "./ratesStore";
 import { createRecoveryStore, type RecoveryStore } from "./recoveryStore";
 import { createReminderStore, type ReminderStore } from "./reminderStore";
@@ -18,6 +19,7 @@ export interface Stores extends CoreStores {
   audit: AuditStore;
   autofill: AutofillStore;
   backup: BackupStore;
+  generator: GeneratorStore;
   rates: RatesStore;
   recovery: RecoveryStore;
   reminders: ReminderStore;
@@ -37,6 +39,7 @@ export function createStores(services: Services): Stores {
     audit: createAuditStore(services, coreStores),
     autofill: createAutofillStore(services, coreStores),
     backup: createBackupStore(services, coreStores),
+    generator: createGeneratorStore(services),
     rates: createRatesStore(services, coreStores),
     recovery: createRecoveryStore(services, coreStores, sync),
     reminders: createReminderStore(services, coreStores),
