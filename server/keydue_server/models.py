@@ -107,8 +107,8 @@ class RecoverySlot(Base):
     __table_args__ = TABLE_OPTIONS
 
     vault_id: Mapped[VaultId] = mapped_column(primary_key=True)
-    # Not unique: a phone that leaves its vault and registers again keeps its recovery key.
-    token_hash: Mapped[Sha256] = mapped_column(index=True)
+    # Unique, or a revoked device could store its copy in a new vault and redirect a recovery.
+    token_hash: Mapped[Sha256] = mapped_column(unique=True)
     wrapped_key: Mapped[WrappedKey]
     updated_at: Mapped[Int64]
 

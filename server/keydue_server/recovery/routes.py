@@ -18,13 +18,13 @@ def get_recovery_slot() -> RecoverySlot:
 
 
 @blueprint.put("/recovery")
-@blueprint.operation()
+@blueprint.operation(errors=[ErrorCode.RECOVERY_CONFLICT])
 @blueprint.arguments(RecoverySlotSchema, as_kwargs=True)
 @blueprint.response(200, RecoverySlotSchema)
 def put_recovery_slot(token_hash: bytes, wrapped_key: bytes, updated_at: int) -> RecoverySlot:
     """Store the recovery slot unless one with an equal or newer `updatedAt` is stored.
 
-    The response is the slot that is stored afterwards.
+    The response is the slot that is stored afterwards. A token that another vault holds is refused.
     """
     return service.store_slot(get_current_device(), token_hash, wrapped_key, updated_at)
 
@@ -37,7 +37,6 @@ def put_recovery_slot(token_hash: bytes, wrapped_key: bytes, updated_at: int) ->
 def claim_recovery(recovery_token: bytes, device_id: str, sync_token: bytes) -> RecoverySlot:
     """Add a device to the vault that `recoveryToken` belongs to, and return its recovery slot.
 
-    A retry succeeds. At the device limit, the least recently seen device is revoked. If several
-    vaults have this token, the one with the latest record write is used.
+    A retry succeeds. At the device limit, the least recently seen device is revoked.
     """
     return service.claim_slot(recovery_token, device_id, sync_token)

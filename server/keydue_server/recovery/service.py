@@ -1,6 +1,7 @@
 """Storing a vault's recovery slot and joining the vault with it."""
 
 from sqlalchemy import select
+from sqlalchemy.exc import IntegrityError
 
 from keydue_server import quotas
 from keydue_server.auth import AuthenticatedDevice
@@ -14,7 +15,7 @@ from keydue_server.devices.service import (
 )
 from keydue_server.errors import ApiError, ErrorCode
 from keydue_server.live_updates import commit_and_notify, disconnect_sockets
-from keydue_server.models import RecoverySlot, Vault
+from keydue_server.models import RecoverySlot
 from keydue_server.tokens import hash_token
 from keydue_server.vaults.service import lock_caller_vault, lock_vault
 
@@ -38,6 +39,11 @@ def store_slot(
             vault_id=vault.id, token_hash=token_hash, wrapped_key=wrapped_key, updated_at=updated_at
         )
     )
+    try:
+        db.session.flush()
+    except IntegrityError:
+        message = "recoveryTokenHash belongs to another vault"
+        raise ApiError(ErrorCode.RECOVERY_CONFLICT, message) from None
     commit_and_notify(caller)
     return slot
 
@@ -68,9 +74,7 @@ def _lock_slot(recovery_token: bytes) -> RecoverySlot:
     matching_slots = select(RecoverySlot).where(
         RecoverySlot.token_hash == hash_token(recovery_token)
     )
-    slot = db.session.scalar(
-        matching_slots.join(Vault).order_by(Vault.last_cursor.desc(), Vault.id.desc()).limit(1)
-    )
+    slot = db.session.scalar(matching_slots)
     if slot is not None:
         lock_vault(slot.vault_id)
         # The previous lock holder may have replaced the slot or deleted the vault.

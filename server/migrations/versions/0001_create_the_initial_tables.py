@@ -96,12 +96,10 @@ def upgrade() -> None:
             ["vault_id"], ["vaults.id"], name=op.f("fk_recovery_slots_vault_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("vault_id"),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_recovery_slots_token_hash")),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
         mysql_engine="InnoDB",
-    )
-    op.create_index(
-        op.f("ix_recovery_slots_token_hash"), "recovery_slots", ["token_hash"], unique=False
     )
     op.create_table(
         "pairings",
