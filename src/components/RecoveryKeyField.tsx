@@ -6,6 +6,8 @@ import { TextField } from "@/ui/TextField";
 
 import { PasteButton } from "./PasteButton";
 
+const KEY_PLACEHOLDER = "XXXX-XXXX-XXXX-…";
+
 export type RecoveryKeyError = "mistyped" | "wrongKey";
 
 interface RecoveryKeyFieldProps {
@@ -26,6 +28,7 @@ export function RecoveryKeyField({ value, error, onChange, onSubmit }: RecoveryK
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
         label={t("recovery.title")}
+        placeholder={KEY_PLACEHOLDER}
         hint={t("recovery.field.hint")}
         errorMessage={error ? t(`recovery.field.${error}`) : undefined}
         value={value}

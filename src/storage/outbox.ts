@@ -40,10 +40,14 @@ export async function deleteOutboxRows(sql: SqlConnection, sequences: number[]):
   ]);
 }
 
-async function queryCount(sql: SqlConnection, fromClause: string): Promise<number> {
+async function queryCount(
+  sql: SqlConnection,
+  fromClause: string,
+  parameters: string[] = [],
+): Promise<number> {
   const [row] = await sql.getAllAsync<{ rowCount: number }>(
     `SELECT COUNT(*) AS rowCount FROM ${fromClause}`,
-    [],
+    parameters,
   );
   return row?.rowCount ?? 0;
 }
@@ -58,12 +62,19 @@ export interface RecordCounts {
   deletedCount: number;
 }
 
-/** Counts the rows that are not queued, which are the rows that the server must have. */
-export async function countUploadedRecords(sql: SqlConnection): Promise<RecordCounts> {
-  const rowCount = (await queryCount(sql, "records")) - (await countOutboxRows(sql));
+/** Counts the rows that the server must have: those that are neither queued nor in `unsentRecordIds`. */
+export async function countUploadedRecords(
+  sql: SqlConnection,
+  unsentRecordIds: string[],
+): Promise<RecordCounts> {
+  const localOnlyIds = "(SELECT record_id FROM outbox UNION SELECT value FROM json_each(?))";
+  const parameters = [JSON.stringify(unsentRecordIds)];
+  const rowCount = await queryCount(sql, "records");
+  const localOnlyCount = await queryCount(sql, `records WHERE id IN ${localOnlyIds}`, parameters);
   const deletedCount = await queryCount(
     sql,
-    "records WHERE is_tombstone = 1 AND id NOT IN (SELECT record_id FROM outbox)",
+    `records WHERE is_tombstone = 1 AND id NOT IN ${localOnlyIds}`,
+    parameters,
   );
-  return { recordCount: rowCount - deletedCount, deletedCount };
+  return { recordCount: rowCount - localOnlyCount - deletedCount, deletedCount };
 }

@@ -39,6 +39,8 @@ export interface VaultContents {
 interface MergeOptions {
   /** False for records that came from the server. */
   shouldUpload: boolean;
+  /** Damaged rows to replace, besides the current rows that failed authentication at unlock. */
+  damagedRecordIds?: string[];
   onProgress?: ProgressListener;
 }
 
@@ -72,6 +74,10 @@ export class VaultTransaction {
   listItems(): Item[] {
     const itemIds = new Set([...this.contents.currentRecords.keys(), ...this.changedRecords.keys()]);
     return [...itemIds].flatMap((itemId) => this.getCurrentRecord(itemId)?.item ?? []);
+  }
+
+  listDamagedRecordIds(): string[] {
+    return [...this.contents.damagedRecordIds];
   }
 
   /** Returns the records of each of `itemIds`, oldest first. */
@@ -119,7 +125,7 @@ export class VaultTransaction {
    * Returns the records that were stored.
    */
   async mergeRecords(records: VaultRecord[], options: MergeOptions): Promise<VaultRecord[]> {
-    const newRecords = await this.selectNewRecords(records);
+    const newRecords = await this.selectNewRecords(records, options);
     const histories = await this.readHistories([...new Set([...newRecords.values()].map(getRecordItemId))]);
     for (const record of newRecords.values()) {
       if (record.item) histories.get(record.item.id)?.push(record);
@@ -144,9 +150,9 @@ export class VaultTransaction {
 
   /**
    * Moves this phone's items into another vault: re-encrypts every record under `vaultKey` and queues it.
-   * The recovery slot wraps the previous key, so it is deleted.
+   * The recovery slot wraps the previous key, so it is deleted. Returns the ids of the moved records.
    */
-  async replaceVaultKey(vaultKey: Uint8Array): Promise<void> {
+  async replaceVaultKey(vaultKey: Uint8Array): Promise<string[]> {
     const records = await readRecordsInWriteOrder(this.sql, this.recordCipher);
     this.keys = { masterKey: this.keys.masterKey, vaultKey };
     this.recordCipher = createRecordCipher(this.cryptography, vaultKey);
@@ -156,9 +162,14 @@ export class VaultTransaction {
     await enqueueAllRecords(this.sql);
     await writeVaultKeys(this.sql, this.cryptography, this.keys);
     await deleteKeySlot(this.sql, "recovery");
+    return records.map((record) => record.id);
   }
 
-  private async selectNewRecords(records: VaultRecord[]): Promise<Map<string, VaultRecord>> {
+  private async selectNewRecords(
+    records: VaultRecord[],
+    { damagedRecordIds = [] }: MergeOptions,
+  ): Promise<Map<string, VaultRecord>> {
+    const replaceableIds = new Set([...this.contents.damagedRecordIds, ...damagedRecordIds]);
     const storedTypes = await readStoredTypes(
       this.sql,
       records.map((record) => record.id),
@@ -167,7 +178,7 @@ export class VaultTransaction {
     for (const record of records) {
       const storedType = storedTypes.get(record.id);
       if (storedType === "tombstone") continue;
-      if (storedType === "record" && record.item && !this.contents.damagedRecordIds.has(record.id)) continue;
+      if (storedType === "record" && record.item && !replaceableIds.has(record.id)) continue;
       newRecords.set(record.id, record);
       storedTypes.set(record.id, record.item ? "record" : "tombstone");
     }

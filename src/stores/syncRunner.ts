@@ -1,15 +1,13 @@
 import type { Services } from "@/services";
-import { countOutboxRows } from "@/storage/outbox";
 import type { Vault } from "@/storage/vault";
 import type { Connection, SyncContext } from "@/sync/connection";
 import { finishDeviceSetup } from "@/sync/devices";
-import { exchangeRecoverySlot } from "@/sync/recoveryExchange";
+import { exchangeRecoverySlot, type RecoveryProblem } from "@/sync/recoveryExchange";
 import { createSyncApi } from "@/sync/syncApi";
 import { createSyncEngine, type ExchangeResult } from "@/sync/syncEngine";
 import { getFailureReason } from "@/sync/syncError";
 import { createSyncScheduler } from "@/sync/syncScheduler";
 
-import { ignoreError } from "./store";
 import { getStatusAfterRun, readStoredSyncState, type SyncProblem, type SyncState } from "./syncState";
 
 export interface SyncRunner {
@@ -28,10 +26,10 @@ interface SyncRunnerOptions {
 
 type RunOutcome = Pick<SyncState, "problem"> & Partial<Pick<SyncState, "canPurgeTrash" | "oversizedItemId">>;
 
-function findProblem(result: ExchangeResult, isRecoverySlotShared: boolean): SyncProblem | null {
+function findProblem(result: ExchangeResult, recoveryProblem: RecoveryProblem | null): SyncProblem | null {
   if (result.rejectedCount > 0) return "vaultFull";
   if (result.oversizedItemIds.length > 0) return "recordTooLarge";
-  return result.hasCountMismatch || !isRecoverySlotShared ? "mismatch" : null;
+  return result.hasCountMismatch ? "mismatch" : recoveryProblem;
 }
 
 /** Syncs at once, then after each local change, return to the foreground and live event. */
@@ -50,7 +48,7 @@ export function startSyncRunner(
       }),
   };
   const engine = createSyncEngine(context, {
-    hasDamagedRecords: () => vault.countDamagedRecords() > 0,
+    onDownloadProgress: (downloadProgress) => setState({ downloadProgress }),
     onUploadProgress: (pendingChangeCount) => setState({ pendingChangeCount }),
   });
   const scheduler = createSyncScheduler(runSync, signal);
@@ -71,11 +69,11 @@ export function startSyncRunner(
   async function exchangeWithServer(): Promise<RunOutcome> {
     await finishDeviceSetup(context);
     // Also while paused: a replaced recovery key must stop opening the cloud copy.
-    const isRecoverySlotShared = await exchangeRecoverySlot(context);
+    const recoveryProblem = await exchangeRecoverySlot(context);
     if (isPremium) {
       const result = await engine.exchangeRecords();
       const oversizedItemId = result.oversizedItemIds[0] ?? null;
-      return { problem: findProblem(result, isRecoverySlotShared), oversizedItemId, canPurgeTrash: true };
+      return { problem: findProblem(result, recoveryProblem), oversizedItemId, canPurgeTrash: true };
     }
     if (!isPaused) await engine.downloadRecords();
     isPaused = true;
@@ -84,7 +82,8 @@ export function startSyncRunner(
 
   async function publishOutcome(outcome: RunOutcome): Promise<void> {
     const storedState = await context.runTransaction(readStoredSyncState).catch(() => null);
-    setState({ ...storedState, ...outcome, isPaused, status: getStatusAfterRun(outcome.problem, isPaused) });
+    const status = getStatusAfterRun(outcome.problem, isPaused);
+    setState({ ...storedState, ...outcome, status, isPaused, downloadProgress: null });
   }
 
   async function runSync(): Promise<void> {
@@ -116,9 +115,6 @@ export function startSyncRunner(
   return {
     runNow: scheduler.runNow,
     handleLocalChange() {
-      context
-        .runTransaction(({ sql }) => countOutboxRows(sql))
-        .then((pendingChangeCount) => setState({ pendingChangeCount }), ignoreError);
       if (isPremium) scheduler.requestRun();
     },
   };

@@ -26,6 +26,8 @@ export interface SyncState extends StoredSyncState {
   status: "off" | "idle" | "syncing" | "error";
   /** Sync is turned on, but this phone has no Premium. `status` is then "off". */
   isPaused: boolean;
+  /** Between 0 and 1 during a pull of several pages, otherwise null. */
+  downloadProgress: number | null;
   /** What went wrong in the last run. */
   problem: SyncProblem | null;
   /** The item that `recordTooLarge` refers to. */
@@ -37,6 +39,7 @@ export interface SyncState extends StoredSyncState {
 export const LOCKED_SYNC_STATE: SyncState = {
   status: "off",
   isPaused: false,
+  downloadProgress: null,
   problem: null,
   oversizedItemId: null,
   canPurgeTrash: false,

@@ -29,7 +29,7 @@ import { createSyncApi } from "@/sync/syncApi";
 import { mapFailure, SyncError } from "@/sync/syncError";
 
 import type { CoreStores } from "./coreStores";
-import type { ReadonlyStore } from "./store";
+import { ignoreError, type ReadonlyStore } from "./store";
 import { startSyncRunner, type SyncRunner } from "./syncRunner";
 import { LOCKED_SYNC_STATE, readStoredSyncState, type SyncState } from "./syncState";
 
@@ -84,7 +84,11 @@ export function createSyncStore(
     }
     try {
       const connection = await vault.runTransaction(readConnection);
-      setState({ ...(await vault.runTransaction(readStoredSyncState)), problem: null });
+      setState({
+        ...(await vault.runTransaction(readStoredSyncState)),
+        problem: null,
+        downloadProgress: null,
+      });
       if (connection?.isEnabled && !signal.aborted) {
         return startSyncRunner(services, { vault, connection, isPremium: isPremium(), signal, setState });
       }
@@ -154,9 +158,16 @@ export function createSyncStore(
     });
   }
 
+  async function handleLocalChange(vault: Vault): Promise<void> {
+    (await running?.runner)?.handleLocalChange();
+    if (store.getState().deviceId === null) return;
+    const storedState = await vault.runTransaction(readStoredSyncState);
+    if (vault === openVault) store.setState(storedState);
+  }
+
   session.addUnlockedEffect((vault) => {
     openVault = vault;
-    vault.addOutboxListener(() => void running?.runner.then((runner) => runner?.handleLocalChange()));
+    vault.addOutboxListener(() => void handleLocalChange(vault).catch(ignoreError));
     const unsubscribe = entitlement.subscribe(({ tier }, previous) => {
       if (tier !== previous.tier) void restartRunner();
     });

@@ -13,11 +13,9 @@ const REASONS_BY_ERROR_CODE = new Map<ApiSchemas["Error"]["code"] | undefined, S
   ["device_limit_reached", "deviceLimitReached"],
   ["pairing_already_claimed", "pairingAlreadyClaimed"],
   ["pairing_not_found", "pairingNotFound"],
+  ["recovery_conflict", "recoveryConflict"],
   ["recovery_not_found", "recoveryNotFound"],
-]);
-const REASONS_BY_STATUS = new Map<number, SyncErrorReason>([
-  [401, "unauthorized"],
-  [429, "rateLimited"],
+  ["unauthorized", "unauthorized"],
 ]);
 
 const unsignedInteger = number().integer().min(0).max(Number.MAX_SAFE_INTEGER).required();
@@ -93,11 +91,11 @@ function parseRetryAfterMs(header: string | null): number {
   return delayMs > 0 ? Math.min(delayMs, MAX_RETRY_AFTER_MS) : 0;
 }
 
-/** `body` can be anything, since a proxy may have answered. */
+/** `body` can be anything, since a proxy may have answered. A proxy's 401 does not mean that the token is revoked. */
 export function createResponseError(response: Response, body: unknown): SyncError {
   const errorCode = (body as Partial<ApiSchemas["Error"]> | null | undefined)?.code;
   return new SyncError(
-    REASONS_BY_STATUS.get(response.status) ?? REASONS_BY_ERROR_CODE.get(errorCode) ?? "serverError",
+    response.status === 429 ? "rateLimited" : (REASONS_BY_ERROR_CODE.get(errorCode) ?? "serverError"),
     parseRetryAfterMs(response.headers.get("Retry-After")),
   );
 }

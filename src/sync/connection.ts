@@ -25,6 +25,8 @@ export interface Connection extends Credentials {
   pendingSetup: { deviceName: string; shouldConfirmPairing: boolean } | null;
   /** The `recoveryTokenHash` of the slot that the server was last seen to hold. */
   uploadedRecoveryTokenHash: string | null;
+  /** Rows that failed authentication before their upload, and that the server has not sent since. */
+  unsentRecordIds: string[];
 }
 
 /** What an operation of a connected phone works with. */

@@ -6,6 +6,7 @@ import { enqueueAllRecords } from "@/storage/outbox";
 import type { Vault } from "@/storage/vault";
 
 import { type Credentials, readConnection, TOKEN_LENGTH, writeConnection } from "./connection";
+import { writeJoinedRecordIds } from "./joinedRecords";
 import { openPairingCode, type PairingInput } from "./pairingCode";
 import { type SharedKeys, unwrapSharedKeys } from "./pairingOffer";
 import { adoptRecoverySlot } from "./recoveryExchange";
@@ -51,7 +52,7 @@ async function commitEnrollment(
 ): Promise<void> {
   const unusedCredentials = await vault.runTransaction(async (transaction) => {
     if (sharedKeys && !equalBytes(sharedKeys.vaultKey, transaction.keys.vaultKey)) {
-      await transaction.replaceVaultKey(sharedKeys.vaultKey);
+      await writeJoinedRecordIds(transaction, await transaction.replaceVaultKey(sharedKeys.vaultKey));
       await writeRecoveryPrompt(transaction, "offer");
     } else {
       await enqueueAllRecords(transaction.sql);
@@ -69,6 +70,7 @@ async function commitEnrollment(
       lastSyncAt: null,
       pendingSetup: { deviceName, shouldConfirmPairing },
       uploadedRecoveryTokenHash: null,
+      unsentRecordIds: [],
     });
     return earlierCredentials.filter(({ deviceId }) => deviceId !== credentials.deviceId);
   });

@@ -5,7 +5,7 @@ import { getRecordItemId, type VaultRecord } from "@/storage/record";
 import type { VaultTransaction } from "@/storage/vaultTransaction";
 
 import type { ApiSchemas } from "./apiClient";
-import type { SyncContext } from "./connection";
+import { requireConnection, type SyncContext, updateConnection } from "./connection";
 
 /** The server's limits. */
 const MAX_BATCH_RECORD_COUNT = 500;
@@ -21,7 +21,7 @@ interface Batch {
   uploads: Upload[];
   oversizedItemIds: string[];
   /** Rows that fail authentication here would fail it on every phone, so they are dequeued without an upload. */
-  damagedSequences: number[];
+  damagedRows: OutboxRow[];
   lastSequence: number;
 }
 
@@ -41,13 +41,13 @@ async function readBatch(
   const batch: Batch = {
     uploads: [],
     oversizedItemIds: [],
-    damagedSequences: [],
+    damagedRows: [],
     lastSequence: afterSequence,
   };
   let byteCount = 0;
   for (const row of rows) {
     const record = recordCipher.decryptRecord(row.id, row.envelope);
-    if (!record) batch.damagedSequences.push(row.sequence);
+    if (!record) batch.damagedRows.push(row);
     else if (row.envelope.length > MAX_RECORD_BYTE_COUNT)
       batch.oversizedItemIds.push(getRecordItemId(record));
     else batch.uploads.push({ ...row, record });
@@ -73,6 +73,13 @@ async function sendUploads({ api }: SyncContext, uploads: Upload[]): Promise<Upl
   return uploads.filter((upload) => !rejectedIds.has(upload.id));
 }
 
+async function markRowsUnsent(transaction: VaultTransaction, rows: OutboxRow[]): Promise<void> {
+  const { unsentRecordIds } = await requireConnection(transaction);
+  await updateConnection(transaction, {
+    unsentRecordIds: [...new Set([...unsentRecordIds, ...rows.map((row) => row.id)])],
+  });
+}
+
 /** Uploads the outbox in order. A row is dequeued only after the server has acknowledged it. */
 export async function pushRecords(
   context: SyncContext,
@@ -81,16 +88,15 @@ export async function pushRecords(
   const result: PushResult = { oversizedItemIds: [], rejectedCount: 0 };
   let batch = await context.runTransaction((transaction) => readBatch(transaction, 0));
   while (batch) {
-    const { uploads, oversizedItemIds, damagedSequences, lastSequence }: Batch = batch;
+    const { uploads, oversizedItemIds, damagedRows, lastSequence }: Batch = batch;
     const acknowledgedUploads = await sendUploads(context, uploads);
     result.oversizedItemIds.push(...oversizedItemIds);
     result.rejectedCount += uploads.length - acknowledgedUploads.length;
-    const queuedCount = await context.runTransaction(async ({ sql }) => {
-      await deleteOutboxRows(sql, [
-        ...damagedSequences,
-        ...acknowledgedUploads.map((upload) => upload.sequence),
-      ]);
-      return countOutboxRows(sql);
+    const queuedCount = await context.runTransaction(async (transaction) => {
+      if (damagedRows.length > 0) await markRowsUnsent(transaction, damagedRows);
+      const sequences = [...damagedRows, ...acknowledgedUploads].map((row) => row.sequence);
+      await deleteOutboxRows(transaction.sql, sequences);
+      return countOutboxRows(transaction.sql);
     });
     onProgress(queuedCount);
     batch = await context.runTransaction((transaction) => readBatch(transaction, lastSequence));

@@ -3,6 +3,13 @@ import type { VaultTransaction } from "@/storage/vaultTransaction";
 import { requireConnection, type SyncContext, updateConnection } from "./connection";
 import { writeRecoveryPrompt } from "./recoveryPrompt";
 import { isAuthenticSlot, readRecoverySlot, type RecoverySlot, writeRecoverySlot } from "./recoverySlot";
+import { mapFailure } from "./syncError";
+
+/**
+ * - `mismatch`: the server keeps a forged or outdated slot.
+ * - `recoveryConflict`: the recovery key belongs to a vault that this phone has left.
+ */
+export type RecoveryProblem = "mismatch" | "recoveryConflict";
 
 /** Stores `slot` unless it is forged or older than the stored one. Returns whether it is the stored slot now. */
 export async function adoptRecoverySlot(transaction: VaultTransaction, slot: RecoverySlot): Promise<boolean> {
@@ -15,13 +22,19 @@ export async function adoptRecoverySlot(transaction: VaultTransaction, slot: Rec
   return true;
 }
 
-/** Gives the newer slot to the side that lacks it. Returns false when the server keeps a forged or outdated one. */
-export async function exchangeRecoverySlot({ api, runTransaction }: SyncContext): Promise<boolean> {
+/** Gives the newer slot to the side that lacks it. */
+export async function exchangeRecoverySlot({
+  api,
+  runTransaction,
+}: SyncContext): Promise<RecoveryProblem | null> {
   const downloadedSlot = await api.getRecoverySlot();
   const localSlot = await runTransaction(({ sql }) => readRecoverySlot(sql));
   const shouldUpload = localSlot && (!downloadedSlot || localSlot.updatedAt > downloadedSlot.updatedAt);
-  const serverSlot = shouldUpload ? await api.putRecoverySlot(localSlot) : downloadedSlot;
-  if (!serverSlot) return true;
+  const serverSlot = shouldUpload
+    ? await api.putRecoverySlot(localSlot).catch(mapFailure("recoveryConflict", "recoveryConflict"))
+    : downloadedSlot;
+  if (!serverSlot) return null;
+  if (serverSlot === "recoveryConflict") return serverSlot;
 
   return runTransaction(async (transaction) => {
     const isAdopted = await adoptRecoverySlot(transaction, serverSlot);
@@ -30,6 +43,6 @@ export async function exchangeRecoverySlot({ api, runTransaction }: SyncContext)
     if (connection.uploadedRecoveryTokenHash !== uploadedRecoveryTokenHash) {
       await updateConnection(transaction, { uploadedRecoveryTokenHash });
     }
-    return isAdopted;
+    return isAdopted ? null : "mismatch";
   });
 }

@@ -18,6 +18,8 @@ import { mapFailure, SyncError } from "./syncError";
 const REQUEST_TIMEOUT_MS = 15_000;
 const RECORD_TRANSFER_TIMEOUT_MS = 90_000;
 
+export type RecordPage = InferType<typeof recordPageSchema>;
+
 /** The server's sync routes. Every response is validated, and every failure is a SyncError. */
 export interface SyncApi {
   registerDevice: (body: ApiSchemas["DeviceRegistration"]) => Promise<unknown>;
@@ -25,7 +27,7 @@ export interface SyncApi {
   renameDevice: (id: string, encryptedName: string) => Promise<unknown>;
   revokeDevice: (id: string) => Promise<unknown>;
   deleteVault: () => Promise<unknown>;
-  getRecords: (since: number) => Promise<InferType<typeof recordPageSchema>>;
+  getRecords: (since: number) => Promise<RecordPage>;
   putRecords: (records: ApiSchemas["RecordWrite"][]) => Promise<InferType<typeof batchResultSchema>>;
   createPairing: (body: ApiSchemas["PairingCreation"]) => Promise<unknown>;
   getPairing: (id: string) => Promise<ApiSchemas["PairingProgress"]>;

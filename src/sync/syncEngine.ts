@@ -6,9 +6,10 @@ import {
   enqueueAllRecords,
   type RecordCounts,
 } from "@/storage/outbox";
+import type { VaultTransaction } from "@/storage/vaultTransaction";
 
 import { saveCategoryMerge } from "./categoryMerge";
-import { type SyncContext, updateConnection } from "./connection";
+import { requireConnection, type SyncContext, updateConnection } from "./connection";
 import { pullRecords } from "./pullRecords";
 import { pushRecords, type PushResult } from "./pushRecords";
 
@@ -25,14 +26,20 @@ export interface SyncEngine {
 }
 
 interface SyncEngineOptions {
-  hasDamagedRecords: () => boolean;
+  onDownloadProgress: (progress: number) => void;
   onUploadProgress: (queuedCount: number) => void;
+}
+
+/** A damaged row that is in `unsentRecordIds` has no copy on the server. */
+async function hasRepairableRecords(transaction: VaultTransaction): Promise<boolean> {
+  const unsentIds = new Set((await requireConnection(transaction)).unsentRecordIds);
+  return transaction.listDamagedRecordIds().some((id) => !unsentIds.has(id));
 }
 
 /** Calls must not overlap. An engine repairs at most once, so that false counts cannot cause endless uploads. */
 export function createSyncEngine(
   context: SyncContext,
-  { hasDamagedRecords, onUploadProgress }: SyncEngineOptions,
+  { onDownloadProgress, onUploadProgress }: SyncEngineOptions,
 ): SyncEngine {
   const { runTransaction } = context;
   let hasRepaired = false;
@@ -40,8 +47,11 @@ export function createSyncEngine(
   let shouldMergeCategories = true;
 
   async function downloadRecords(): Promise<RecordCounts> {
-    const serverCounts = await pullRecords(context, () => {
-      shouldMergeCategories = true;
+    const serverCounts = await pullRecords(context, {
+      onRecordsStored() {
+        shouldMergeCategories = true;
+      },
+      onProgress: onDownloadProgress,
     });
     if (shouldMergeCategories) await saveCategoryMerge(context);
     shouldMergeCategories = false;
@@ -52,18 +62,20 @@ export function createSyncEngine(
   async function pushAndPull(): Promise<ExchangeResult> {
     const pushResult = await pushRecords(context, onUploadProgress);
     const serverCounts = await downloadRecords();
-    const hasCountMismatch = await runTransaction(async ({ sql }) => {
+    const hasCountMismatch = await runTransaction(async (transaction) => {
       const refusedCount = pushResult.rejectedCount + pushResult.oversizedItemIds.length;
       // A change since the push makes the counts incomparable. It also causes another run.
-      if ((await countOutboxRows(sql)) > refusedCount) return false;
-      return !dequal(await countUploadedRecords(sql), serverCounts);
+      if ((await countOutboxRows(transaction.sql)) > refusedCount) return false;
+      const { unsentRecordIds } = await requireConnection(transaction);
+      return !dequal(await countUploadedRecords(transaction.sql, unsentRecordIds), serverCounts);
     });
     return { ...pushResult, hasCountMismatch };
   }
 
   async function exchangeRecords(): Promise<ExchangeResult> {
     const result = await pushAndPull();
-    if (hasRepaired || !(result.hasCountMismatch || hasDamagedRecords())) return result;
+    const needsRepair = result.hasCountMismatch || (await runTransaction(hasRepairableRecords));
+    if (hasRepaired || !needsRepair) return result;
     await runTransaction(async (transaction) => {
       await enqueueAllRecords(transaction.sql);
       await updateConnection(transaction, { cursor: 0 });

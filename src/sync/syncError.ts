@@ -9,6 +9,7 @@ export type SyncErrorReason =
   | "pairingNotFound"
   | "pairingAlreadyClaimed"
   | "recoveryNotFound"
+  | "recoveryConflict"
   | "wrongPasscode"
   | "premiumRequired";
 

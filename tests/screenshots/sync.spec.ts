@@ -60,7 +60,7 @@ test("sync statuses", async ({ page }) => {
   await turnOnSync(page);
   addDevice(server.vaults[0], OTHER_DEVICE_ID, "other token");
   await page.evaluate(
-    (id) => globalThis.keydue.stores.sync.renameDevice(id, "Alexandra's old work phone from Rotterdam"),
+    (id) => globalThis.keydue.stores.sync.renameDevice(id, "Alexandra's old work phone from Utrecht"),
     OTHER_DEVICE_ID,
   );
   await clickButton(page, "Sync now");
@@ -73,6 +73,9 @@ test("sync statuses", async ({ page }) => {
   await captureScreen(page, "sync-phone-remove");
   await clickButton(page, "Cancel");
   await clickButton(page, "Close");
+  await clickButton(page, "Delete cloud copy");
+  await captureScreen(page, "sync-delete-cloud-copy");
+  await clickButton(page, "Cancel");
 
   storeRecord(server.vaults[0], await createConflictingWrite(page));
   await clickButton(page, "Sync now");
@@ -93,9 +96,35 @@ test("sync statuses", async ({ page }) => {
   await captureScreen(page, "sync-revoked");
 });
 
+test("sync in progress and turned off", async ({ page }) => {
+  const server = await openSampleVault(page);
+  server.pageSize = 8;
+  server.interceptor = async (route, respond) => {
+    const isLaterPage = server.requestedRoutes.filter((requested) => requested === route).length > 1;
+    if (route === "GET /records" && isLaterPage) await new Promise(() => undefined);
+    return route === "GET /devices" ? HttpResponse.error() : respond();
+  };
+  await runDevControl(page, "Plan: premium");
+  await openRoute(page, "Sync");
+  await clickButton(page, "Turn on sync");
+  await expect(page.getByRole("progressbar", { name: "Downloading changes" })).toBeVisible();
+  await captureScreen(page, "sync-downloading");
+
+  await page.getByRole("switch", { name: "Sync this phone" }).click();
+  await expectHeading(page, "Sync is off");
+  await captureScreen(page, "sync-turned-off");
+});
+
 test("pairing", async ({ page }) => {
   const server = await openSampleVault(page);
   await openRoute(page, "JoinVault");
+  await expectHeading(page, "Join another phone");
+  await captureScreen(page, "sync-join");
+  await clickButton(page, "Scan QR code");
+  await fillInput(page, "QR code content", "https://example.com");
+  await clickButton(page, "Simulate scan");
+  await captureScreen(page, "sync-scan-other-code");
+  await clickButton(page, "Close");
   await clickButton(page, "Join");
   await captureScreen(page, "sync-join-errors");
   await clickButton(page, "Back");
@@ -111,6 +140,17 @@ test("pairing", async ({ page }) => {
   server.vaults[0].pairings = [];
   await expectHeading(page, "This code has expired");
   await captureScreen(page, "sync-pairing-expired");
+
+  await clickButton(page, "Show a new code");
+  await typePin(page);
+  await expect(page.getByRole("img", { name: "Pairing QR code" })).toBeVisible();
+  addDevice(server.vaults[0], server.vaults[0].pairings[0].deviceId, "other token");
+  await expectHeading(page, "A phone used this code");
+  await captureScreen(page, "sync-pairing-claimed");
+
+  server.vaults[0].pairings = [];
+  await expectHeading(page, "Phone added");
+  await captureScreen(page, "sync-pairing-completed");
 });
 
 test("recovery key", async ({ page }) => {
@@ -127,12 +167,32 @@ test("recovery key", async ({ page }) => {
   const keyText = await copyText(page, "Copy", "Recovery key");
   await clickButton(page, "I've saved it");
   await captureScreen(page, "recovery-existing");
+  await clickButton(page, "Make a new key");
+  await captureScreen(page, "recovery-replace");
+  await clickButton(page, "Replace key");
+  await typePin(page);
+  await expectHeading(page, "Your recovery key");
+  await clickButton(page, "Back");
+  await clickButton(page, "Review recovery key");
+  await captureScreen(page, "recovery-unconfirmed");
+  await clickButton(page, "Check your key");
+  await fillInput(page, "Recovery key", keyText);
+  await clickButton(page, "Check");
+  await expect(page.getByText(/^This key doesn't open/)).toBeVisible();
+  await captureScreen(page, "recovery-check-refused");
+});
 
+test("using a recovery key", async ({ page }) => {
+  await openSampleVault(page);
+  const keyText = await page.evaluate(() => globalThis.keydue.stores.recovery.createRecoveryKey());
   await openRoute(page, "RecoverFromCloud");
+  await expectHeading(page, "Restore from the cloud");
+  await captureScreen(page, "recovery-restore");
   await fillInput(page, "Recovery key", keyText);
   await clickButton(page, "Restore vault");
   await captureScreen(page, "sync-combine-vaults");
   await clickButton(page, "Combine vaults");
+  await typePin(page);
   await expect(page.getByText(/^No cloud copy matches/)).toBeVisible();
   await captureScreen(page, "recovery-restore-refused");
 
@@ -142,4 +202,8 @@ test("recovery key", async ({ page }) => {
   await fillInput(page, "Recovery key", keyText.slice(0, 20));
   await clickButton(page, "Continue");
   await captureScreen(page, "recovery-reset-pin");
+  await fillInput(page, "Recovery key", keyText);
+  await clickButton(page, "Continue");
+  await expect(page.getByRole("button", { name: "0", exact: true })).toBeVisible();
+  await captureScreen(page, "recovery-new-pin");
 });

@@ -48,6 +48,10 @@ export function createRouteHandlers(state: FakeServerState) {
     return state.vaults.find((vault) => vault.devices.some((device) => device.syncToken === syncToken));
   }
 
+  function findRecoverableVault(tokenHash: string) {
+    return state.vaults.find((vault) => vault.recoverySlot?.recoveryTokenHash === tokenHash);
+  }
+
   function defineRoute<Name extends keyof ApiSchemas = never>(
     method: "get" | "put" | "post" | "patch" | "delete",
     path: keyof paths,
@@ -151,6 +155,8 @@ export function createRouteHandlers(state: FakeServerState) {
         : buildErrorResponse(404, "recovery_not_found"),
     ),
     defineRoute<"RecoverySlot">("put", "/recovery", ({ vault, body }) => {
+      const owningVault = findRecoverableVault(body.recoveryTokenHash);
+      if (owningVault && owningVault !== vault) return buildErrorResponse(409, "recovery_conflict");
       if (!vault.recoverySlot || body.updatedAt > vault.recoverySlot.updatedAt) vault.recoverySlot = body;
       return buildResponse<"RecoverySlot">(vault.recoverySlot);
     }),
@@ -158,7 +164,7 @@ export function createRouteHandlers(state: FakeServerState) {
       const tokenHash = createHash("sha256")
         .update(Buffer.from(body.recoveryToken, "base64url"))
         .digest("base64url");
-      const vault = state.vaults.find((candidate) => candidate.recoverySlot?.recoveryTokenHash === tokenHash);
+      const vault = findRecoverableVault(tokenHash);
       if (!vault?.recoverySlot) return buildErrorResponse(404, "recovery_not_found");
       addDevice(vault, body.deviceId, body.syncToken);
       return buildResponse<"RecoverySlot">(vault.recoverySlot);

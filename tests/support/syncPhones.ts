@@ -1,20 +1,13 @@
 import type { Tier } from "@/domain/planLimits";
 
-import { nodeCryptography } from "../../dev/node/nodeCryptography";
+import { singleIterationCryptography } from "../../dev/node/nodeCryptography";
 import { API_URL } from "./fakeServerRoutes";
 import { createTestVault, restartStores, TEST_PIN, type TestVaultOptions } from "./testVault";
 
 export type Phone = Awaited<ReturnType<typeof createTestVault>>;
 
 /** One PBKDF2 iteration, because these tests unlock and pair hundreds of times. */
-export const SYNC_SERVICES = {
-  apiUrl: API_URL,
-  cryptography: {
-    ...nodeCryptography,
-    derivePbkdf2Key: (password: Uint8Array, salt: Uint8Array) =>
-      nodeCryptography.derivePbkdf2Key(password, salt, 1),
-  },
-};
+export const SYNC_SERVICES = { apiUrl: API_URL, cryptography: singleIterationCryptography };
 
 /** An unlocked Premium vault that can reach the stand-in server. */
 export function createPhone(options: TestVaultOptions = {}) {

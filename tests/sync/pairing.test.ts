@@ -121,15 +121,39 @@ describe("joining", () => {
     await expectJoinAfterRestart();
   });
 
-  test("does not delete an item that the joining phone had deleted from its own copy", async () => {
-    const [bank] = firstPhone.stores.vault.getState().entries;
-    const records = await firstPhone.stores.vault.listVersions(bank.id);
-    await secondPhone.stores.session
-      .getVault()
-      .runTransaction((transaction) => transaction.mergeRecords(records, { shouldUpload: true }));
-    await secondPhone.stores.vault.deletePermanently([bank.id]);
+  describe("when both phones have an entry from the same backup", () => {
+    let bank;
 
-    await expectJoinAfterRestart();
+    beforeEach(async () => {
+      [bank] = firstPhone.stores.vault.getState().entries;
+      const records = await firstPhone.stores.vault.listVersions(bank.id);
+      await secondPhone.stores.session
+        .getVault()
+        .runTransaction((transaction) => transaction.mergeRecords(records, { shouldUpload: true }));
+    });
+
+    test("keeps it if the joining phone had deleted its copy", async () => {
+      await secondPhone.stores.vault.deletePermanently([bank.id]);
+
+      await expectJoinAfterRestart();
+    });
+
+    test("keeps it if the first phone had deleted its copy", async () => {
+      await firstPhone.stores.vault.deletePermanently([bank.id]);
+      await syncPhones(firstPhone);
+
+      await expectJoinAfterRestart();
+    });
+
+    test("lets a later deletion remove it from both", async () => {
+      await joinVault();
+      await syncPhones(secondPhone);
+
+      await firstPhone.stores.vault.deletePermanently([bank.id]);
+      await syncPhones(firstPhone, secondPhone);
+
+      expect(listTitles(secondPhone)).toEqual(["Mail"]);
+    });
   });
 
   test("after a revocation uploads what was saved in between", async () => {

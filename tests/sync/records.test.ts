@@ -48,6 +48,20 @@ describe("transfer", () => {
     expect(listTitles(secondPhone)).toHaveLength(5000);
   });
 
+  test("a pull of several pages reports its progress", async () => {
+    server.pageSize = 1;
+    const phone = await createPhone({ items: Array.from({ length: 4 }, () => buildEntry()) });
+    const progressValues = [];
+    phone.stores.sync.subscribe(({ downloadProgress }, previous) => {
+      if (downloadProgress !== previous.downloadProgress) progressValues.push(downloadProgress);
+    });
+
+    await phone.stores.sync.createCloudCopy("First phone");
+    await syncPhones(phone);
+
+    expect(progressValues).toEqual([0.25, 0.5, 0.75, null]);
+  });
+
   test("a permanent deletion removes the item and its history from the other phone", async () => {
     const { entry, firstPhone, secondPhone } = await createPhonesWithEntry();
 
@@ -175,5 +189,34 @@ describe("repair", () => {
 
     expect(listTitles(firstPhone)).toEqual(["Bank"]);
     expect(firstPhone.stores.vault.getState().damagedRecordCount).toBe(0);
+  });
+
+  test("a repair also replaces damaged rows of the history", async () => {
+    const { entry, firstPhone } = await createPhonesWithEntry();
+    await firstPhone.stores.vault.updateItems([entry.id], { password: "edited" });
+    await syncPhones(firstPhone);
+    firstPhone.services.sqlite.exec("UPDATE records SET envelope = zeroblob(100)");
+
+    await relockPhone(firstPhone);
+    await syncPhones(firstPhone);
+
+    const versions = await firstPhone.stores.vault.listVersions(entry.id);
+    expect(versions.map((version) => version.item.password)).toEqual(["edited", "original"]);
+  });
+
+  test("a damaged row that the server never had causes no repair at later unlocks", async () => {
+    const phone = await createPhone({ items: [buildEntry({ title: "Damaged" })] });
+    phone.services.sqlite.exec("UPDATE records SET envelope = zeroblob(100)");
+    await relockPhone(phone);
+    await phone.stores.vault.saveItems([buildEntry({ title: "Bank" })]);
+    await phone.stores.sync.createCloudCopy("First phone");
+    await syncPhones(phone);
+    server.requestedRoutes = [];
+
+    await relockPhone(phone);
+    await syncPhones(phone);
+
+    expect(server.countRequests("PUT /records")).toBe(0);
+    expect(phone.stores.sync.getState()).toMatchObject({ status: "idle", pendingChangeCount: 0 });
   });
 });

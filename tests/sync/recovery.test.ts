@@ -134,6 +134,28 @@ test("a joining phone takes the vault's recovery key in place of its own before 
   expect(await secondPhone.stores.recovery.verifyRecoveryKey(ownKey)).toBe(false);
 });
 
+describe("a phone that left and created its own cloud copy", () => {
+  let formerPhone;
+
+  beforeEach(async () => {
+    formerPhone = await createPairedPhone(phone);
+    await formerPhone.stores.sync.leaveVault();
+    await formerPhone.stores.sync.createCloudCopy("Second phone");
+    await syncPhones(formerPhone);
+  });
+
+  test("uploads its records, and reports that its key belongs to the first copy", () => {
+    expect(server.vaults[1].records).toHaveLength(1);
+    expect(formerPhone.stores.sync.getState().problem).toBe("recoveryConflict");
+  });
+
+  test("has no problem once it has a new key", async () => {
+    await createRecoveryKey(formerPhone);
+
+    expect(formerPhone.stores.sync.getState()).toMatchObject({ status: "idle", isRecoveryKeyPending: false });
+  });
+});
+
 describe("a replaced key", () => {
   test("reaches the other phones, even from a phone whose clock is behind", async () => {
     const secondPhone = await createPairedPhone(phone);

@@ -2,6 +2,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { buildEntry } from "@tests/support/builders";
 import { enterNewPin, enterPin } from "@tests/support/enterPin";
 import { setUpFakeServer } from "@tests/support/fakeServer";
+import { addDevice } from "@tests/support/fakeServerData";
 import { fillField, pressButton, pressControl, renderApp } from "@tests/support/renderApp";
 import {
   createPairedPhone,
@@ -11,10 +12,12 @@ import {
   SYNC_SERVICES,
   syncPhones,
 } from "@tests/support/syncPhones";
+import { advanceClock } from "@tests/support/testVault";
 
 import { parseRecoveryKey } from "@/sync/recoveryKey";
 
 const PASSCODE_PATTERN = /^[0-9A-Z]{5}-[0-9A-Z]{5}$/;
+const PAIRING_LIFETIME_MS = 600_000;
 const server = setUpFakeServer();
 let clipboardText = "";
 
@@ -93,6 +96,17 @@ describe("the Sync screen", () => {
     ]);
   });
 
+  test("deletes the cloud copy after a confirmation, and keeps the vault", async () => {
+    const app = await renderSyncedPhone({ items: [buildEntry({ title: "Bank" })] });
+
+    await pressButton("Delete cloud copy");
+    await pressButton("Delete");
+
+    await screen.findByText("Cloud copy deleted");
+    expect(server.vaults).toEqual([]);
+    expect(listTitles(app)).toEqual(["Bank"]);
+  });
+
   test("leads from a conflict to the history, which dismisses it", async () => {
     const entry = buildEntry({ title: "Bank" });
     const app = await renderSyncedPhone({ items: [entry] });
@@ -132,6 +146,17 @@ describe("adding a phone", () => {
     await act(async () => (await createPhone()).stores.sync.joinVault(input, "Second phone"));
 
     expect(await screen.findByText("Phone added")).toBeOnTheScreen();
+  });
+
+  test("a code that a phone has claimed is not reported as expired", async () => {
+    await renderSyncedPhone();
+    await showPairingCode();
+    const [vault] = server.vaults;
+
+    addDevice(vault, vault.pairings[0].deviceId, "other token");
+    advanceClock(PAIRING_LIFETIME_MS);
+
+    expect(await screen.findByText("A phone used this code")).toBeOnTheScreen();
   });
 
   test("going back cancels the code", async () => {
@@ -185,6 +210,19 @@ describe("joining another phone", () => {
     await pressButton("Join");
 
     expect(await screen.findByText(/^This passcode doesn't match/)).toBeOnTheScreen();
+  });
+
+  test("a phone with its own entries does not join without its PIN", async () => {
+    await act(() => app.stores.vault.saveItems([buildEntry()]));
+    await fillField("Pairing code", offer.code);
+    await fillField("Passcode", offer.passcode);
+
+    await pressButton("Join");
+    await pressButton("Combine vaults");
+    await enterPin("909182");
+
+    await screen.findByText(/^Wrong PIN/);
+    expect(server.countRequests("POST /pairings/{id}/claim")).toBe(0);
   });
 
   test("a phone with its own recovery key is warned before the claim", async () => {

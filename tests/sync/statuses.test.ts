@@ -32,6 +32,11 @@ describe.each([
   ["answers 401", "unauthorized", () => buildErrorResponse(401, "unauthorized")],
   ["answers 429", "rateLimited", () => buildErrorResponse(429, "rate_limited")],
   ["answers 500", "serverError", () => buildErrorResponse(500, "internal_error")],
+  [
+    "is behind a proxy that answers 401",
+    "serverError",
+    () => HttpResponse.html("<h1>Authorization Required</h1>", { status: 401 }),
+  ],
   ["answers 502 with HTML", "serverError", () => HttpResponse.html("<h1>Bad Gateway</h1>", { status: 502 })],
 ])("when the server %s", (_description, problem, buildResponse) => {
   beforeEach(async () => {
@@ -235,6 +240,58 @@ test("a phone that is turned off sends nothing until it is turned on", async () 
   await syncPhones(phone, otherPhone);
 
   expect(listTitles(otherPhone)).toEqual(["Queued"]);
+});
+
+test("a phone that is turned off counts its waiting changes", async () => {
+  await phone.stores.sync.setSyncEnabled(false);
+
+  await saveEntry(phone, "Queued");
+  await waitUntil(() => phone.stores.sync.getState().pendingChangeCount > 0);
+
+  expect(phone.stores.sync.getState()).toMatchObject({ status: "off", pendingChangeCount: 1 });
+});
+
+describe("erasing a phone", () => {
+  beforeEach(async () => {
+    await saveEntry(otherPhone, "Mail");
+    await syncPhones(otherPhone);
+  });
+
+  test("deletes nothing on the other phone", async () => {
+    await syncPhones(phone);
+
+    await phone.stores.session.eraseVault();
+    await syncPhones(phone, otherPhone);
+
+    expect(listTitles(otherPhone)).toEqual(["Mail"]);
+  });
+
+  test("during a download leaves the next vault empty and unpaired", async () => {
+    otherPhone.stores.session.lockVault();
+    let vaultCreation = Promise.resolve();
+    server.interceptRoute("GET /records", async (respond) => {
+      vaultCreation = phone.stores.session
+        .eraseVault()
+        .then(() => phone.stores.session.createVault(TEST_PIN));
+      await vaultCreation;
+      return respond();
+    });
+
+    await syncPhones(phone);
+    await vaultCreation;
+    await syncPhones(phone);
+
+    expect(phone.services.sqlite.prepare("SELECT id FROM records").all()).toEqual([]);
+    expect(phone.stores.sync.getState().deviceId).toBeNull();
+  });
+});
+
+test("a proxy's 401 does not make the phone forget a cloud copy that still exists", async () => {
+  server.interceptRoute("DELETE /vault", () => new HttpResponse(null, { status: 401 }));
+
+  await expect(phone.stores.sync.deleteCloudCopy()).rejects.toMatchObject({ reason: "serverError" });
+
+  expect(phone.stores.sync.getState().deviceId).toBe(server.vaults[0].devices[0].id);
 });
 
 test("deleting the cloud copy can be repeated after a lost response", async () => {

@@ -151,16 +151,20 @@ test("false counts cause one full upload per unlock", async () => {
 });
 
 describe.each(["GET /records", "PUT /records", "GET /recovery"])("%s", (route) => {
-  test.each(["", "null", "[]", "<html>", '{"records":[null],"rejected":[7],"cursor":"1"}'])(
-    "answering 200 with %j is reported as an invalid response",
-    async (body) => {
-      server.interceptRoute(route, () => new HttpResponse(body));
+  test.each([
+    "",
+    "null",
+    "[]",
+    "<html>",
+    '{"records":[{"id":',
+    '{"records":[null],"rejected":[7],"cursor":"1"}',
+  ])("answering 200 with %j is reported as an invalid response", async (body) => {
+    server.interceptRoute(route, () => new HttpResponse(body));
 
-      const phone = await createSyncedPhone({ items: [buildEntry()] });
+    const phone = await createSyncedPhone({ items: [buildEntry()] });
 
-      expect(phone.stores.sync.getState()).toMatchObject({ status: "error", problem: "invalidResponse" });
-    },
-  );
+    expect(phone.stores.sync.getState()).toMatchObject({ status: "error", problem: "invalidResponse" });
+  });
 });
 
 test("a captive portal's 200 does not acknowledge an upload", async () => {

@@ -13,7 +13,6 @@ import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { useDateFormat } from "@/hooks/useDateFormat";
 import { useDraftState } from "@/hooks/useDraftState";
 import type { ScreenProps } from "@/routes";
-import { Banner } from "@/ui/Banner";
 import { Button } from "@/ui/Button";
 import { ConfirmationSheet } from "@/ui/ConfirmationSheet";
 import { ListRow } from "@/ui/ListRow";
@@ -23,16 +22,13 @@ import { IconTile } from "@/ui/Tile";
 
 import { CheckRecoveryKeySheet } from "./CheckRecoveryKeySheet";
 import { RecoveryKeyDisplay } from "./RecoveryKeyDisplay";
+import { RecoveryKeyWarning } from "./RecoveryKeyWarning";
 
 export function RecoveryKeyScreen({ navigation }: ScreenProps<"RecoveryKey">): ReactNode {
   const { t } = useTranslation();
-  const { recovery, sync } = useStores();
+  const { recovery } = useStores();
   const { formatDateTime } = useDateFormat();
   const createdAt = useStore(recovery, (state) => state.createdAt);
-  const isUploadDelayed = useStore(
-    sync,
-    (state) => state.isRecoveryKeyPending && (!state.isEnabled || state.problem !== null),
-  );
   const [keyText, setKeyText] = useDraftState<string | null>(null);
   const [openSheet, setOpenSheet] = useState<"replace" | "pin" | "check" | null>(null);
   const [createKey, isCreating] = useAsyncAction(async () => setKeyText(await recovery.createRecoveryKey()));
@@ -90,7 +86,7 @@ export function RecoveryKeyScreen({ navigation }: ScreenProps<"RecoveryKey">): R
           />
         </StatusCard>
       )}
-      {isUploadDelayed && <Banner tone="warning" message={t("recovery.existing.notUploaded")} />}
+      {!isCreating && <RecoveryKeyWarning />}
       <Section label={t("recovery.uses.title")} footnote={t("recovery.uses.footnote")}>
         <ListRow
           leading={<IconTile icon={LockOpenIcon} />}

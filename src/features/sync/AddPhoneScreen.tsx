@@ -1,6 +1,7 @@
 import CheckIcon from "lucide-react-native/icons/check";
 import ClockIcon from "lucide-react-native/icons/clock";
 import QrCodeIcon from "lucide-react-native/icons/qr-code";
+import SmartphoneIcon from "lucide-react-native/icons/smartphone";
 import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -17,6 +18,7 @@ import { EmptyState } from "@/ui/EmptyState";
 import { ScreenLayout } from "@/ui/ScreenLayout";
 
 import { PairingCodeCard } from "./PairingCodeCard";
+import { PairingSteps } from "./PairingSteps";
 import { usePairingStatus } from "./usePairingStatus";
 import { useSyncAction } from "./useSyncAction";
 
@@ -36,6 +38,16 @@ function PairingProgress({ offer, onRenew }: { offer: PairingOffer; onRenew: () 
     [navigation, offer.deviceId, sync],
   );
 
+  if (status === "claimed") {
+    return (
+      <EmptyState
+        icon={SmartphoneIcon}
+        tone="accent"
+        title={t("sync.addPhone.claimedTitle")}
+        message={t("sync.addPhone.claimedMessage")}
+      />
+    );
+  }
   if (status === "completed") {
     return (
       <EmptyState
@@ -89,6 +101,7 @@ export function AddPhoneScreen({ navigation }: ScreenProps<"AddPhone">): ReactNo
           />
         </StatusCard>
       )}
+      {!offer && <PairingSteps />}
       {isConfirmingPin && (
         <ConfirmPinSheet onConfirmed={createOffer} onClose={() => setIsConfirmingPin(false)} />
       )}

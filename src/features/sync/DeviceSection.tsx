@@ -43,7 +43,7 @@ export function DeviceSection(): ReactNode {
             onPress={() => setSelectedId(id)}
           />
         ))}
-        {hasFailed && (
+        {!devices && hasFailed && (
           <ListRow
             leading={<IconTile icon={RefreshCwIcon} tone="warning" />}
             title={t("sync.devices.loadFailed")}

@@ -1,6 +1,7 @@
 import ScanQrCodeIcon from "lucide-react-native/icons/scan-qr-code";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import type { TextInput } from "react-native";
 import { useStore } from "zustand";
 
 import { PasteButton } from "@/components/PasteButton";
@@ -18,6 +19,8 @@ import { TextField } from "@/ui/TextField";
 import { PairingScanSheet } from "./PairingScanSheet";
 import { useEnrollment } from "./useEnrollment";
 
+const PASSCODE_PLACEHOLDER = "XXXXX-XXXXX";
+
 export function JoinVaultScreen({ navigation }: ScreenProps<"JoinVault">): ReactNode {
   const { t } = useTranslation();
   const { entitlement, sync } = useStores();
@@ -25,12 +28,13 @@ export function JoinVaultScreen({ navigation }: ScreenProps<"JoinVault">): React
   const [input, setInput] = useDraftState<PairingInput>({ code: "", passcode: "" });
   const [isScanning, setIsScanning] = useState(false);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const codeInputRef = useRef<TextInput>(null);
+  const passcodeInputRef = useRef<TextInput>(null);
   const { startEnrollment, isEnrolling, failure, clearFailure, confirmationSheet } = useEnrollment(
     (deviceName) => sync.joinVault(input, deviceName),
   );
   const codeError = parsePairingCode(input.code) ? undefined : t("sync.join.invalidCode");
   const passcodeError = parsePasscode(input.passcode) ? undefined : t("sync.join.invalidPasscode");
-  const passcodeFailure = failure === "wrongPasscode" ? t("sync.failures.wrongPasscode") : undefined;
 
   function updateInput(changes: Partial<PairingInput>): void {
     setInput({ ...input, ...changes });
@@ -44,8 +48,10 @@ export function JoinVaultScreen({ navigation }: ScreenProps<"JoinVault">): React
 
   function submitInput(): void {
     setIsSubmitted(true);
-    if (codeError || passcodeError) return;
-    if (isPremium) startEnrollment();
+    // Focusing scrolls the field and its error into view.
+    if (codeError) codeInputRef.current?.focus();
+    else if (passcodeError) passcodeInputRef.current?.focus();
+    else if (isPremium) startEnrollment();
     else openPremium();
   }
 
@@ -55,7 +61,7 @@ export function JoinVaultScreen({ navigation }: ScreenProps<"JoinVault">): React
       onBack={() => navigation.goBack()}
       footer={
         <>
-          {failure && !passcodeFailure && <Banner tone="danger" message={t(`sync.failures.${failure}`)} />}
+          {failure && <Banner tone="danger" message={t(`sync.failures.${failure}`)} />}
           <Button label={t("sync.join.submit")} isLoading={isEnrolling} onPress={submitInput} />
         </>
       }
@@ -64,10 +70,7 @@ export function JoinVaultScreen({ navigation }: ScreenProps<"JoinVault">): React
         <Banner
           tone="accent"
           message={t("sync.failures.premiumRequired")}
-          action={{
-            label: t("sync.seePremium"),
-            onPress: openPremium,
-          }}
+          action={{ label: t("sync.seePremium"), onPress: openPremium }}
         />
       )}
       <Paragraph>{t("sync.join.instructions")}</Paragraph>
@@ -80,7 +83,9 @@ export function JoinVaultScreen({ navigation }: ScreenProps<"JoinVault">): React
       <Card>
         <TextField
           isVerbatim
+          ref={codeInputRef}
           label={t("sync.join.code")}
+          placeholder={t("sync.join.codePlaceholder")}
           errorMessage={isSubmitted ? codeError : undefined}
           value={input.code}
           onChangeText={(code) => updateInput({ code })}
@@ -90,9 +95,11 @@ export function JoinVaultScreen({ navigation }: ScreenProps<"JoinVault">): React
           isVerbatim
           autoCapitalize="characters"
           returnKeyType="done"
+          ref={passcodeInputRef}
           label={t("sync.join.passcode")}
+          placeholder={PASSCODE_PLACEHOLDER}
           hint={t("sync.join.passcodeHint")}
-          errorMessage={isSubmitted ? (passcodeError ?? passcodeFailure) : undefined}
+          errorMessage={isSubmitted ? passcodeError : undefined}
           value={input.passcode}
           onChangeText={(passcode) => updateInput({ passcode })}
           onSubmitEditing={submitInput}

@@ -15,6 +15,7 @@ import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useItem } from "@/hooks/useItem";
 import type { SyncProblem, SyncState } from "@/stores/syncState";
 import { Button } from "@/ui/Button";
+import { ProgressBar } from "@/ui/ProgressBar";
 
 import { SetUpAgainButton } from "./SetUpAgainButton";
 import { useSyncAction } from "./useSyncAction";
@@ -27,6 +28,7 @@ const EXPLAINED_PROBLEMS = [
   "recordTooLarge",
   "vaultFull",
   "mismatch",
+  "recoveryConflict",
   "storage",
 ] as const satisfies SyncProblem[];
 
@@ -76,10 +78,20 @@ export function SyncStatusCard(): ReactNode {
   const oversizedItem = useItem(state.oversizedItemId);
   const [syncNow, isSyncing] = useSyncAction(sync.syncNow);
   const isRevoked = state.problem === "unauthorized";
+  const needsNewKey = state.problem === "recoveryConflict";
 
   return (
     <StatusCard {...describeStatus(t, state, oversizedItem ? getItemName(oversizedItem) : "")}>
+      {state.downloadProgress !== null && (
+        <ProgressBar label={t("sync.status.downloading")} progress={state.downloadProgress} />
+      )}
       {isRevoked && <SetUpAgainButton />}
+      {needsNewKey && (
+        <Button
+          label={t("recovery.prompt.reviewAction")}
+          onPress={() => navigation.navigate("RecoveryKey")}
+        />
+      )}
       {state.isPaused && !isRevoked && (
         <Button
           label={t("sync.seePremium")}
@@ -88,7 +100,7 @@ export function SyncStatusCard(): ReactNode {
       )}
       {state.status !== "off" && (
         <Button
-          variant={state.problem && !isRevoked ? "primary" : "secondary"}
+          variant={state.problem && !isRevoked && !needsNewKey ? "primary" : "secondary"}
           label={t("sync.syncNow")}
           isLoading={isSyncing}
           onPress={syncNow}

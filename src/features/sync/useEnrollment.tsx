@@ -43,17 +43,24 @@ export function useEnrollment(enroll: (deviceName: string) => Promise<void>): En
     else runEnrollment();
   }
 
-  const confirmationSheet = (<>{warning && (
-    <ConfirmationSheet
-      isDestructive={false}
-      title={t("sync.merge.title")}
-      message={t(`sync.merge.${warning}`)}
-      confirmLabel={t("sync.merge.confirm")}
-      onConfirm={() => setIsConfirmingPin(true)}
-      onClose={() => setWarning(null)}
-    />)}
-{/* Joining sends every item to the other vault, so it is guarded like an export. */}
-{isConfirmingPin && <ConfirmPinSheet onConfirmed={runEnrollment} onClose={() => setIsConfirmingPin(false)} />}</>);
+  const confirmationSheet = (
+    <>
+      {warning && (
+        <ConfirmationSheet
+          isDestructive={false}
+          title={t("sync.merge.title")}
+          message={t(`sync.merge.${warning}`)}
+          confirmLabel={t("sync.merge.confirm")}
+          onConfirm={() => setIsConfirmingPin(true)}
+          onClose={() => setWarning(null)}
+        />
+      )}
+      {/* Joining sends every item to the other vault, so it is guarded like an export. */}
+      {isConfirmingPin && (
+        <ConfirmPinSheet onConfirmed={runEnrollment} onClose={() => setIsConfirmingPin(false)} />
+      )}
+    </>
+  );
 
   return { startEnrollment, isEnrolling, failure, clearFailure: () => setFailure(null), confirmationSheet };
 }

@@ -14,16 +14,19 @@ export function usePairingStatus({ deviceId, expiresAt }: PairingOffer): Pairing
     let isMounted = true;
     let timer: ReturnType<typeof setTimeout> | undefined;
 
-    async function pollStatus(): Promise<void> {
+    async function pollStatus(previousStatus: PairingStatus): Promise<void> {
       // A failed request changes nothing, and the next one repeats it.
-      const serverStatus = await sync.getPairingStatus(deviceId).catch(() => null);
+      const serverStatus = await sync.getPairingStatus(deviceId).catch(() => previousStatus);
       if (!isMounted) return;
-      if (serverStatus === "completed" || serverStatus === "expired") setStatus(serverStatus);
-      else if (Date.now() >= expiresAt) setStatus("expired");
-      else timer = setTimeout(() => void pollStatus(), POLL_INTERVAL_MS);
+      // A claim has already delivered the vault key, so a claimed offer is never reported as expired.
+      const nextStatus = serverStatus === "pending" && Date.now() >= expiresAt ? "expired" : serverStatus;
+      setStatus(nextStatus);
+      if (nextStatus === "pending" || nextStatus === "claimed") {
+        timer = setTimeout(() => void pollStatus(nextStatus), POLL_INTERVAL_MS);
+      }
     }
 
-    void pollStatus();
+    void pollStatus("pending");
     return () => {
       isMounted = false;
       clearTimeout(timer);
