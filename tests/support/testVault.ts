@@ -31,8 +31,10 @@ export async function startStores(services = createNodeServices()) {
 }
 
 /** Launches again on the same database, keychain and preferences. */
-export function restartStores({ services, stores }) {
+export async function restartStores({ services, stores }) {
   stores.session.lockVault();
+  // The new stores share the connection, so the queued transactions must end first.
+  await stores.database.runTransaction(async () => undefined);
   return startStores({ ...services, appLifecycle: createFakeAppLifecycle() });
 }
 
