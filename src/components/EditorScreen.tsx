@@ -28,15 +28,12 @@ function useEditorDraft<Values extends FieldValues>({ reset, subscribe }: UseFor
     const route = { name, params } as RouteRequest;
     const draftValues = editorDrafts.getDraftValues(route);
     if (draftValues) reset(draftValues as Values, { keepDefaultValues: true });
-    const unsubscribe = subscribe({
+    return subscribe({
       formState: { values: true },
       callback: ({ values }) => editorDrafts.setDraft({ route, values }),
     });
-    return () => {
-      unsubscribe();
-      editorDrafts.discardDraft();
-    };
   }, [editorDrafts, name, params, reset, subscribe]);
+  useEffect(() => editorDrafts.discardDraft, [editorDrafts]);
 }
 
 /** What every editor does: save once, keep the form after a failure, survive a lock, and ask before discarding. */
@@ -60,7 +57,7 @@ export function EditorScreen<Values extends FieldValues>({
   const [saveForm, isSaving] = useAsyncAction(
     form.handleSubmit(async (values) => {
       await saveValues(values);
-      editorDrafts.discardDraft();
+      editorDrafts.deleteDraft();
       setSaveStatus("saved");
     }),
     () => setSaveStatus("failed"),

@@ -27,6 +27,11 @@ interface LocalDataRow {
 
 const SELECT_COLLECTION = "SELECT key_hash AS keyHash, envelope FROM local_data WHERE collection = ?";
 
+/** Needs no key, so it also works while the vault is locked. */
+export async function deleteLocalCollection(sql: SqlConnection, collection: string): Promise<void> {
+  await sql.runAsync("DELETE FROM local_data WHERE collection = ?", [collection]);
+}
+
 export function createLocalData(
   sql: SqlConnection,
   cryptography: Cryptography,
@@ -76,8 +81,6 @@ export function createLocalData(
         hashKey(key),
       ]);
     },
-    async deleteCollection(collection) {
-      await sql.runAsync("DELETE FROM local_data WHERE collection = ?", [collection]);
-    },
+    deleteCollection: (collection) => deleteLocalCollection(sql, collection),
   };
 }

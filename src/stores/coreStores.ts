@@ -37,7 +37,7 @@ export function createCoreStores(services: Services): CoreStores {
   return {
     autoLock,
     database,
-    editorDrafts: createEditorDrafts(session, routeRequests, services.appLifecycle),
+    editorDrafts: createEditorDrafts(session, database, routeRequests, services.appLifecycle),
     entitlement: createEntitlementStore(services, autoLock),
     locale: createLocaleStore(services, settings),
     routeRequests,

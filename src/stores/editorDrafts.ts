@@ -2,6 +2,8 @@ import { dequal } from "dequal/lite";
 
 import type { RouteRequest } from "@/routes";
 import type { AppLifecycle } from "@/services/appLifecycle";
+import type { Database } from "@/storage/database";
+import { deleteLocalCollection } from "@/storage/localData";
 import type { Vault } from "@/storage/vault";
 
 import type { RouteRequestStore } from "./routeRequestStore";
@@ -21,11 +23,15 @@ export interface EditorDrafts {
   setDraft: (draft: Draft) => void;
   /** Returns the values of the draft for `route`, or undefined. */
   getDraftValues: (route: RouteRequest) => unknown;
+  /** For an editor that closes. It does nothing once the vault is locked, since a lock closes every editor. */
   discardDraft: () => void;
+  /** For values that were saved. It also deletes a draft that a lock stored during the save. */
+  deleteDraft: () => void;
 }
 
 export function createEditorDrafts(
   session: SessionStore,
+  database: Database,
   routeRequests: RouteRequestStore,
   appLifecycle: AppLifecycle,
 ): EditorDrafts {
@@ -35,6 +41,11 @@ export function createEditorDrafts(
     const value = draft;
     if (value)
       vault.runTransaction(({ localData }) => localData.setValue(COLLECTION, KEY, value)).catch(ignoreError);
+  }
+
+  function deleteDraft(): void {
+    draft = null;
+    database.runTransaction((sql) => deleteLocalCollection(sql, COLLECTION)).catch(ignoreError);
   }
 
   session.addUnlockedEffect((vault) => {
@@ -65,13 +76,8 @@ export function createEditorDrafts(
     getDraftValues: (route) =>
       draft?.route.name === route.name && dequal(draft.route.params, route.params) ? draft.values : undefined,
     discardDraft() {
-      // An editor that unmounts because of a lock keeps its draft.
-      if (!draft || session.getState().status !== "unlocked") return;
-      draft = null;
-      session
-        .getVault()
-        .runTransaction(({ localData }) => localData.deleteValue(COLLECTION, KEY))
-        .catch(ignoreError);
+      if (draft && session.getState().status === "unlocked") deleteDraft();
     },
+    deleteDraft,
   };
 }
