@@ -35,7 +35,11 @@ function NavigatorTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
     icon,
     label: t(labelKey),
     isSelected: tabIndex === state.index,
-    onPress: () => navigation.navigate(name),
+    onPress() {
+      // A list scrolls to its top when the event is for the tab that is already selected.
+      navigation.emit({ type: "tabPress", target: state.routes[tabIndex]?.key, canPreventDefault: true });
+      navigation.navigate(name);
+    },
   }));
   return <TabBar tabs={tabs} />;
 }

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { Entry } from "@/domain/entries/entry";
 import { getEntrySummary } from "@/domain/entries/entrySummary";
 import { ListRow, type ListRowProps } from "@/ui/ListRow";
+import { useIsNarrowLayout } from "@/ui/useIsNarrowLayout";
 
 import { EntryIcon } from "./EntryIcon";
 
@@ -13,12 +14,13 @@ interface EntryRowProps extends Omit<ListRowProps, "title"> {
 
 export function EntryRow({ entry, ...rowProps }: EntryRowProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   return (
     <ListRow
       isTruncated
       title={entry.title}
       subtitle={getEntrySummary(entry) || t(`entries.types.${entry.type}`)}
-      leading={<EntryIcon entry={entry} />}
+      leading={!isNarrow && <EntryIcon entry={entry} />}
       {...rowProps}
     />
   );

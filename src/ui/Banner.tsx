@@ -15,6 +15,7 @@ import { Text } from "./Text";
 import { useTheme } from "./theme";
 import { FONTS, RADIUS, SPACING, type Tone, TONE_COLORS } from "./tokens";
 import { Touchable } from "./Touchable";
+import { useIsNarrowLayout } from "./useIsNarrowLayout";
 
 const TONE_ICONS: Record<Tone, LucideIcon> = {
   neutral: InfoIcon,
@@ -35,10 +36,11 @@ interface BannerProps {
 export function Banner({ message, tone = "neutral", icon, action, onDismiss }: BannerProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowLayout();
   const { foreground, background } = TONE_COLORS[tone];
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
-      <Icon icon={icon ?? TONE_ICONS[tone]} color={foreground} />
+      {!isNarrow && <Icon icon={icon ?? TONE_ICONS[tone]} color={foreground} />}
       <View style={styles.body}>
         <Text role={tone === "danger" ? "alert" : undefined} variant="control" style={styles.message}>
           {message}

@@ -1,9 +1,11 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { Button } from "./Button";
 import { Paragraph } from "./Paragraph";
 import { Sheet } from "./Sheet";
+import { SPACING } from "./tokens";
 
 interface ConfirmationSheetProps {
   /** Names the item. */
@@ -35,9 +37,13 @@ export function ConfirmationSheet({
 
   return (
     <Sheet title={title} onClose={onClose}>
-      <Paragraph>{message}</Paragraph>
+      <View style={styles.message}>
+        <Paragraph>{message}</Paragraph>
+      </View>
       <Button variant={isDestructive ? "danger" : "primary"} label={confirmLabel} onPress={confirmAction} />
       <Button variant="text" label={cancelLabel ?? t("common.cancel")} onPress={onClose} />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ message: { paddingBottom: SPACING.sm } });

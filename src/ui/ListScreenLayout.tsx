@@ -1,5 +1,6 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import type { ReactNode } from "react";
+import { useScrollToTop } from "@react-navigation/native";
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import { type ReactNode, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { ScreenFrame, type ScreenFrameProps, ScreenTitle, useContentPadding } from "./ScreenFrame";
@@ -28,9 +29,12 @@ export function ListScreenLayout<Row>({
   ...frameProps
 }: ListScreenLayoutProps<Row>): ReactNode {
   const contentPadding = useContentPadding(frameProps);
+  const listRef = useRef<FlashListRef<Row>>(null);
+  useScrollToTop(listRef);
   return (
     <ScreenFrame {...frameProps}>
       <FlashList
+        ref={listRef}
         data={data}
         renderItem={renderItem}
         keyExtractor={keyExtractor}

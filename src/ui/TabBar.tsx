@@ -2,6 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
 
 import type { ButtonAction } from "./Button";
 import { Icon } from "./Icon";
@@ -24,40 +25,63 @@ export function useTabBarInset(): number {
   return useTabBarBottom() + TAB_BAR_HEIGHT + SPACING.md;
 }
 
-export function TabBar({ tabs }: { tabs: Tab[] }): ReactNode {
+/** Fades the scrolling content into the page, so that no text shows below or beside the tab bar. */
+function ContentFade(): ReactNode {
   const { colors } = useTheme();
-  const bottom = useTabBarBottom();
+  const height = useTabBarInset() + SPACING.md;
   return (
-    <View
-      role="tablist"
-      style={[styles.bar, { bottom, backgroundColor: colors.card, borderColor: colors.border }]}
-    >
-      {tabs.map(({ label, icon, isSelected, onPress }) => (
-        <Touchable
-          key={label}
-          role="tab"
-          aria-label={label}
-          aria-selected={isSelected}
-          onPress={onPress}
-          style={[styles.tab, isSelected && { backgroundColor: colors.fill }]}
-        >
-          <Icon icon={icon} color={isSelected ? "text" : "secondaryText"} />
-          {/* As in the system's tab bars, labels keep their size at every text size. */}
-          <Text
-            color={isSelected ? "text" : "secondaryText"}
-            allowFontScaling={false}
-            numberOfLines={1}
-            style={TEXT_VARIANTS.badge}
-          >
-            {label}
-          </Text>
-        </Touchable>
-      ))}
+    <View aria-hidden style={styles.fade}>
+      <Svg width="100%" height={height}>
+        <Defs>
+          <LinearGradient id="contentFade" x1={0} y1={0} x2={0} y2={1}>
+            <Stop offset={0} stopColor={colors.page} stopOpacity={0} />
+            <Stop offset={0.4} stopColor={colors.page} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height={height} fill="url(#contentFade)" />
+      </Svg>
     </View>
   );
 }
 
+export function TabBar({ tabs }: { tabs: Tab[] }): ReactNode {
+  const { colors } = useTheme();
+  const bottom = useTabBarBottom();
+  return (
+    <>
+      <ContentFade />
+      <View
+        role="tablist"
+        style={[styles.bar, { bottom, backgroundColor: colors.card, borderColor: colors.border }]}
+      >
+        {tabs.map(({ label, icon, isSelected, onPress }) => (
+          <Touchable
+            key={label}
+            role="tab"
+            aria-label={label}
+            aria-selected={isSelected}
+            onPress={onPress}
+            style={[styles.tab, isSelected && { backgroundColor: colors.fill }]}
+          >
+            <Icon icon={icon} color={isSelected ? "text" : "secondaryText"} />
+            {/* As in the system's tab bars, labels keep their size at every text size. */}
+            <Text
+              color={isSelected ? "text" : "secondaryText"}
+              allowFontScaling={false}
+              numberOfLines={1}
+              style={TEXT_VARIANTS.badge}
+            >
+              {label}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
+  fade: { position: "absolute", left: 0, right: 0, bottom: 0, pointerEvents: "none" },
   bar: {
     position: "absolute",
     left: SPACING.lg,

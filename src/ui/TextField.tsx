@@ -54,6 +54,8 @@ export function TextField({
             importantForAutofill="no"
             {...((isVerbatim || isSecret) && VERBATIM_INPUT_PROPS)}
             secureTextEntry={isSecret && !isRevealed}
+            // Android keyboards learn any text outside a password field, even with autocorrect off.
+            keyboardType={isSecret && isRevealed ? "visible-password" : undefined}
             keyboardAppearance={colorScheme}
             placeholderTextColor={colors.secondaryText}
             style={[

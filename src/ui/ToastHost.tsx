@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
 
+import { FLOATING_ACTION_BUTTON_SIZE } from "./FloatingActionButton";
 import { useTabBarInset } from "./TabBar";
 import { Text } from "./Text";
 import { useTheme } from "./theme";
@@ -14,11 +15,12 @@ const TOAST_DURATION_MS = 6000;
 
 export function ToastHost(): ReactNode {
   const store = use(ToastContext);
-  const { toast, hostIds, hideToast } = useStore(store);
+  const { toast, hostIds, hasFloatingButton, hideToast } = useStore(store);
   const hostId = useId();
   const { colors } = useTheme();
   const keyboardHeight = useKeyboardState((state) => state.height);
-  const bottom = Math.max(useTabBarInset(), keyboardHeight + SPACING.md);
+  const floatingButtonInset = hasFloatingButton ? FLOATING_ACTION_BUTTON_SIZE + SPACING.md : 0;
+  const bottom = Math.max(useTabBarInset() + floatingButtonInset, keyboardHeight + SPACING.md);
 
   useEffect(() => {
     // An earlier toast would cover the buttons of a sheet that has just opened.

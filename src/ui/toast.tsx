@@ -13,6 +13,8 @@ interface ToastState {
   toast: Toast | null;
   /** A modal covers the root's host, so each has its own. Only the last one mounted shows the toast. */
   hostIds: string[];
+  /** Raises the toast above the floating button, so that a tap meant for that button never hits Undo. */
+  hasFloatingButton: boolean;
   /** Replaces the current toast. */
   showToast: (message: string, action?: ButtonAction) => void;
   hideToast: () => void;
@@ -22,6 +24,7 @@ function createToastStore(): StoreApi<ToastState> {
   return createStore((setState) => ({
     toast: null,
     hostIds: [],
+    hasFloatingButton: false,
     showToast(message, action) {
       setState({ toast: { message, action } });
       AccessibilityInfo.announceForAccessibility(message);

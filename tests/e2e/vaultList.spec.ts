@@ -1,7 +1,7 @@
 import { expect, type Page, test } from "@playwright/test";
 
 import { buildEntry } from "../support/builders";
-import { clickButton, openPreview, runDevControl } from "../support/preview";
+import { clickButton, openPreview, openTab, runDevControl } from "../support/preview";
 import { swipeRowLeft } from "../support/swipeRowLeft";
 
 /** The logins are "Site 100" to "Site 499". */
@@ -33,10 +33,32 @@ test("a row is deleted with its swipe action", async ({ page }) => {
   await expect(page.getByRole("button", { name: /^Site 102/ })).toBeInViewport({ ratio: 0.95 });
 });
 
+test("the Undo toast leaves the add button free", async ({ page }) => {
+  await openLongVault(page);
+  await clickButton(page, /^Site 101/);
+
+  await clickButton(page, "Delete");
+
+  const addButton = await page.getByRole("button", { name: "Add entry" }).boundingBox();
+  const undoButton = await page.getByRole("button", { name: "Undo" }).boundingBox();
+  expect(undoButton.y + undoButton.height).toBeLessThan(addButton.y);
+});
+
 test("the search bar keeps its focus while the list changes", async ({ page }) => {
   await openLongVault(page);
 
   await page.getByRole("searchbox").pressSequentially("site 499");
 
   await expect(page.getByRole("button", { name: /^Site / })).toHaveText([/Site 499/]);
+});
+
+test("tapping the selected tab returns to the search bar", async ({ page }) => {
+  await openLongVault(page);
+  await page.getByRole("button", { name: /^Site 101/ }).hover();
+  await page.mouse.wheel(0, 10_000);
+  await expect(page.getByRole("searchbox")).not.toBeInViewport();
+
+  await openTab(page, "Vault");
+
+  await expect(page.getByRole("searchbox")).toBeInViewport();
 });

@@ -6,9 +6,9 @@ import { useTranslation } from "react-i18next";
 
 import type { VaultSourceRoute } from "@/routes/settingsRoutes";
 import { ListRow } from "@/ui/ListRow";
+import { RowIcon } from "@/ui/RowIcon";
 import { Section } from "@/ui/Section";
 import { Sheet } from "@/ui/Sheet";
-import { IconTile } from "@/ui/Tile";
 
 const VAULT_SOURCES = [
   { name: "backup", route: "RestoreBackup", icon: ArchiveRestoreIcon },
@@ -37,7 +37,7 @@ export function ExistingVaultSheet({ onSelect, onClose }: ExistingVaultSheetProp
           <ListRow
             key={name}
             hasChevron
-            leading={<IconTile icon={icon} />}
+            leading={<RowIcon icon={icon} />}
             title={t(`onboarding.existingVault.${name}.title`)}
             subtitle={t(`onboarding.existingVault.${name}.message`)}
             onPress={() => selectRoute(route)}

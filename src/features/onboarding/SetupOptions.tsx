@@ -9,10 +9,10 @@ import type { VaultSourceRoute } from "@/routes/settingsRoutes";
 import { ignoreError } from "@/stores/store";
 import { Banner } from "@/ui/Banner";
 import { Button } from "@/ui/Button";
+import { RowIcon } from "@/ui/RowIcon";
 import { ScreenLayout } from "@/ui/ScreenLayout";
 import { Section } from "@/ui/Section";
 import { SwitchRow } from "@/ui/SwitchRow";
-import { IconTile } from "@/ui/Tile";
 
 interface SetupOptionsProps {
   pin: string;
@@ -54,7 +54,7 @@ export function SetupOptions({ pin, nextRoute, onBack }: SetupOptionsProps): Rea
       {biometricMethod && (
         <Section footnote={t("onboarding.options.biometricsHint")}>
           <SwitchRow
-            leading={<IconTile icon={biometricMethod.icon} />}
+            leading={<RowIcon icon={biometricMethod.icon} />}
             title={biometricMethod.label}
             value={shouldUseBiometrics}
             onChange={setShouldUseBiometrics}
@@ -63,7 +63,7 @@ export function SetupOptions({ pin, nextRoute, onBack }: SetupOptionsProps): Rea
       )}
       <Section footnote={t("settings.switches.analyticsConsent.hint")}>
         <SwitchRow
-          leading={<IconTile icon={ChartIcon} />}
+          leading={<RowIcon icon={ChartIcon} />}
           title={t("settings.switches.analyticsConsent.title")}
           value={analyticsConsent}
           onChange={setAnalyticsConsent}

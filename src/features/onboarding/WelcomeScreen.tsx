@@ -11,9 +11,9 @@ import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { ListRow } from "@/ui/ListRow";
 import { Logo } from "@/ui/Logo";
+import { RowIcon } from "@/ui/RowIcon";
 import { ScreenLayout } from "@/ui/ScreenLayout";
 import { Text } from "@/ui/Text";
-import { IconTile } from "@/ui/Tile";
 import { SPACING } from "@/ui/tokens";
 import { useIsShortLayout } from "@/ui/useIsShortLayout";
 
@@ -54,14 +54,14 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Onboarding">): ReactN
         {PRIVACY_POINTS.map(({ name, icon }) => (
           <ListRow
             key={name}
-            leading={<IconTile icon={icon} />}
+            leading={<RowIcon icon={icon} />}
             title={t(`onboarding.privacy.${name}.title`)}
             subtitle={t(`onboarding.privacy.${name}.message`)}
           />
         ))}
         <ListRow
           hasChevron
-          leading={<IconTile icon={GlobeIcon} />}
+          leading={<RowIcon icon={GlobeIcon} />}
           title={t("onboarding.privacy.details")}
           onPress={() => navigation.navigate("Privacy")}
         />

@@ -9,10 +9,9 @@ import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { useBiometricMethod } from "@/hooks/useBiometricMethod";
 import { Banner } from "@/ui/Banner";
 import type { Option } from "@/ui/OptionSheet";
+import { RowIcon } from "@/ui/RowIcon";
 import { SelectRow } from "@/ui/SelectRow";
 import { useToast } from "@/ui/toast";
-
-import { RowIcon } from "./SettingsRows";
 
 export function LockMethodRow(): ReactNode {
   const { t } = useTranslation();

@@ -8,10 +8,10 @@ import { useTranslation } from "react-i18next";
 import { CurrencySelectRow } from "@/components/CurrencySelectRow";
 import { type Language, LANGUAGES, MAX_TEXT_SCALE, MIN_TEXT_SCALE, THEMES } from "@/domain/settings";
 import { useFormatLocale } from "@/hooks/useDateFormat";
+import { RowIcon } from "@/ui/RowIcon";
 import { Section } from "@/ui/Section";
 import { SelectRow } from "@/ui/SelectRow";
 
-import { RowIcon } from "./SettingsRows";
 import { useSetting } from "./useSetting";
 
 const TEXT_SCALES = [MIN_TEXT_SCALE, 1, 1.1, 1.2, 1.3, MAX_TEXT_SCALE];

@@ -16,11 +16,10 @@ import { Badge } from "@/ui/Badge";
 import { Card } from "@/ui/Card";
 import { ListRow } from "@/ui/ListRow";
 import { Paragraph } from "@/ui/Paragraph";
+import { RowIcon } from "@/ui/RowIcon";
 import { ScreenLayout } from "@/ui/ScreenLayout";
 import { Text } from "@/ui/Text";
 import { SPACING } from "@/ui/tokens";
-
-import { RowIcon } from "./SettingsRows";
 
 /** Lists every kind of network request. A new kind must be added here. */
 export function PrivacyScreen({ navigation }: ScreenProps<"Privacy">): ReactNode {

@@ -13,11 +13,12 @@ import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { Banner } from "@/ui/Banner";
 import { ListRow } from "@/ui/ListRow";
+import { RowIcon } from "@/ui/RowIcon";
 import { Section } from "@/ui/Section";
 import { SelectRow } from "@/ui/SelectRow";
 
 import { LockMethodRow } from "./LockMethodRow";
-import { LinkRow, RowIcon } from "./SettingsRows";
+import { LinkRow } from "./SettingsRows";
 
 const AUTO_LOCK_DELAYS_IN_MINUTES = [0, 1, 5, 15];
 

@@ -3,17 +3,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ListRow, type ListRowProps } from "@/ui/ListRow";
+import { RowIcon } from "@/ui/RowIcon";
 import { SwitchRow } from "@/ui/SwitchRow";
-import { IconTile } from "@/ui/Tile";
-import type { Tone } from "@/ui/tokens";
-import { useIsNarrowLayout } from "@/ui/useIsNarrowLayout";
 
 import { useSetting } from "./useSetting";
-
-/** Omitted in a narrow layout, where the label needs the width. */
-export function RowIcon({ icon, tone }: { icon: LucideIcon; tone?: Tone }): ReactNode {
-  return useIsNarrowLayout() ? null : <IconTile icon={icon} tone={tone} size={32} />;
-}
 
 export function LinkRow({ icon, ...rowProps }: ListRowProps & { icon: LucideIcon }): ReactNode {
   return <ListRow hasChevron leading={<RowIcon icon={icon} />} {...rowProps} />;

@@ -17,13 +17,14 @@ import { useStores } from "@/hooks/appContext";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { Badge } from "@/ui/Badge";
 import { ListRow } from "@/ui/ListRow";
+import { RowIcon } from "@/ui/RowIcon";
 import { ScreenLayout } from "@/ui/ScreenLayout";
 import { Section } from "@/ui/Section";
 
 import { DataSections } from "./DataSections";
 import { PreferencesSection } from "./PreferencesSection";
 import { SecuritySection } from "./SecuritySection";
-import { LinkRow, RowIcon, SettingSwitchRow } from "./SettingsRows";
+import { LinkRow, SettingSwitchRow } from "./SettingsRows";
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();

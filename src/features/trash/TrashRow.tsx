@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { ItemIcon } from "@/components/ItemIcon";
+import { getEntrySummary } from "@/domain/entries/entrySummary";
 import { getItemName, type Item } from "@/domain/item";
 import { Button } from "@/ui/Button";
 import { useRowStyle } from "@/ui/Card";
@@ -27,7 +28,9 @@ export function TrashRow({ item, remainingDayCount, onRestore, onDelete }: Trash
   const isNarrow = useIsNarrowLayout();
   const name = getItemName(item);
   const description =
-    item.kind === "entry" ? item.username || t(`entries.types.${item.type}`) : t(`trash.kinds.${item.kind}`);
+    item.kind === "entry"
+      ? getEntrySummary(item) || t(`entries.types.${item.type}`)
+      : t(`trash.kinds.${item.kind}`);
   const buttons = (
     <View style={[styles.buttons, isNarrow && styles.stackedButtons]}>
       <Button
