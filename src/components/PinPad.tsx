@@ -1,11 +1,12 @@
 import { selectionAsync } from "expo-haptics";
 import ArrowRightIcon from "lucide-react-native/icons/arrow-right";
 import DeleteIcon from "lucide-react-native/icons/delete";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { MAX_PIN_LENGTH, MIN_PIN_LENGTH } from "@/domain/pin";
+import { useServices } from "@/hooks/appContext";
 import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
 import { useTheme } from "@/ui/theme";
@@ -62,11 +63,21 @@ export function PinPad({
 }: PinPadProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { appLifecycle } = useServices();
   const isShort = useIsShortLayout();
   const [pin, setPin] = useState("");
   const shownError = pin === "" ? errorMessage : null;
   const canSubmit = pin.length >= MIN_PIN_LENGTH && !isDisabled && !isBusy;
   const keyStyle = [styles.key, !isShort && styles.tallKey];
+
+  // Otherwise whoever opens the app next could submit a PIN that the owner typed.
+  useEffect(
+    () =>
+      appLifecycle.subscribe((visibility) => {
+        if (visibility === "background") setPin("");
+      }),
+    [appLifecycle],
+  );
 
   function appendDigit(digit: string): void {
     void selectionAsync();

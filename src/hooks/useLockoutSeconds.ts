@@ -1,13 +1,26 @@
-import { useCallback, useSyncExternalStore } from "react";
+import { useCallback, useEffect, useSyncExternalStore } from "react";
 import { useStore } from "zustand";
 
-import { useStores } from "./appContext";
+import { ignoreError } from "@/stores/store";
+
+import { useServices, useStores } from "./appContext";
 
 const POLL_INTERVAL_MS = 250;
 
 /** The seconds until the next PIN attempt is allowed, or 0. */
 export function useLockoutSeconds(): number {
-  const lockoutUntil = useStore(useStores().session, (state) => state.lockoutUntil);
+  const { appLifecycle } = useServices();
+  const { session } = useStores();
+  const lockoutUntil = useStore(session, (state) => state.lockoutUntil);
+
+  useEffect(
+    () =>
+      appLifecycle.subscribe((visibility) => {
+        if (visibility === "active") session.reloadLockout().catch(ignoreError);
+      }),
+    [appLifecycle, session],
+  );
+
   const subscribeToClock = useCallback(
     (onTick: () => void) => {
       const timer = lockoutUntil === null ? undefined : setInterval(onTick, POLL_INTERVAL_MS);

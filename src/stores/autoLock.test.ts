@@ -1,4 +1,4 @@
-import { advanceClock, createTestVault } from "@tests/support/testVault";
+import { advanceClock, createTestVault, TEST_PIN } from "@tests/support/testVault";
 
 async function createVaultWithAutoLock(autoLockSec) {
   const { services, stores } = await createTestVault();
@@ -55,3 +55,13 @@ test.each([
     expect(app.getStatus()).toBe(expectedStatus);
   },
 );
+
+test("an unlock that completes in the background after the timeout locks again", async () => {
+  const { services, stores } = await createTestVault();
+  await stores.session.setAutoLockSec(0);
+  services.appLifecycle.setVisibility("background");
+
+  await stores.session.submitPin(TEST_PIN);
+
+  expect(stores.session.getState().status).toBe("locked");
+});

@@ -50,8 +50,10 @@ export function createAutoLock(session: SessionStore, appLifecycle: AppLifecycle
   }
 
   session.subscribe((state, previousState) => {
-    if (state.status !== previousState.status)
-      isLockedByUser = previousState.status === "unlocked" && !backgroundPeriod;
+    if (state.status === previousState.status) return;
+    isLockedByUser = previousState.status === "unlocked" && !backgroundPeriod;
+    // An unlock can complete after the app has left the foreground. The other listeners see it first.
+    if (state.status === "unlocked") queueMicrotask(lockIfExpired);
   });
 
   appLifecycle.subscribe((visibility) => {

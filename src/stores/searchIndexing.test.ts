@@ -1,7 +1,8 @@
-import { searchEntries } from "@/domain/entries/search";
-import * as foldTextModule from "@/domain/foldText";
 import { buildEntry } from "@tests/support/builders";
 import { createTestVault } from "@tests/support/testVault";
+
+import { searchEntries } from "@/domain/entries/search";
+import * as foldTextModule from "@/domain/foldText";
 
 afterEach(() => {
   jest.useRealTimers();

@@ -23,6 +23,8 @@ export interface SessionState {
   biometricEnabled: boolean;
   autoLockSec: number;
   lockoutUntil: number | null;
+  /** Erasing locks first, so the lock screen has to report its failure. */
+  hasEraseFailed: boolean;
 }
 
 export type PinResult = { status: "accepted" } | { status: "keysUnavailable" } | PinRejection;
@@ -33,6 +35,8 @@ type UnlockedEffect = (vault: Vault) => (() => void) | undefined;
 
 export interface SessionStore extends ReadonlyStore<SessionState> {
   loadSession: () => Promise<void>;
+  /** Reads `lockoutUntil` again, which a clock change or the iOS autofill extension can outdate. */
+  reloadLockout: () => Promise<void>;
   createVault: (pin: string) => Promise<void>;
   /** Unlocks a locked vault. For an unlocked one it only confirms the PIN, under the same lockout. */
   submitPin: (pin: string) => Promise<PinResult>;
@@ -56,6 +60,7 @@ const INITIAL_STATE: SessionState = {
   biometricEnabled: false,
   autoLockSec: 60,
   lockoutUntil: null,
+  hasEraseFailed: false,
 };
 
 /** The one owner of the lock state and of the open vault. */
@@ -75,7 +80,7 @@ export function createSessionStore(services: Services, database: Database): Sess
   }
 
   async function unlockVault(masterKey: Uint8Array): Promise<void> {
-    store.setState({ lockoutUntil: null });
+    store.setState({ lockoutUntil: null, hasEraseFailed: false });
     if (vault) return;
     const openedVault = await openVault(database, cryptography, masterKey);
     vault = openedVault;
@@ -150,6 +155,11 @@ export function createSessionStore(services: Services, database: Database): Sess
     store.setState(await readStoredSession().catch(() => ({ status: "readFailed" as const })));
   }
 
+  async function reloadLockout(): Promise<void> {
+    const { lockoutUntil } = await readPinAttempts(keychain);
+    store.setState({ lockoutUntil });
+  }
+
   async function createVault(pin: string): Promise<void> {
     if (await hasStoredVault()) throw new Error('key slot "vaultKey" exists; createVault would overwrite it');
     await installKeys(pin, {
@@ -171,6 +181,7 @@ export function createSessionStore(services: Services, database: Database): Sess
     if (result.status === "invalidated") await updateVaultMeta({ biometricEnabled: false });
     if (result.status !== "read") return result.status;
     await resetPinAttempts(keychain);
+    store.setState({ biometricEnabled: true });
     await unlockVault(fromBase64(result.secret));
     return "accepted";
   }
@@ -188,7 +199,10 @@ export function createSessionStore(services: Services, database: Database): Sess
 
   async function eraseVault(): Promise<void> {
     lockVault();
-    await database.runTransaction(deleteAllRows);
+    await database.runTransaction(deleteAllRows).catch((error: unknown) => {
+      store.setState({ hasEraseFailed: true });
+      throw error;
+    });
     store.setState({ ...INITIAL_STATE, status: "onboarding" });
     await biometrics.deleteSecret();
     await deleteVaultMeta(keychain);
@@ -197,8 +211,11 @@ export function createSessionStore(services: Services, database: Database): Sess
   async function changePin(newPin: string): Promise<void> {
     // A copy, because a lock during the derivation zeroes the original.
     const masterKey = getVault().getKeys().masterKey.slice();
-    await updateVaultMeta(await createPinSlot(cryptography, newPin, masterKey));
+    const pinSlot = await createPinSlot(cryptography, newPin, masterKey);
     masterKey.fill(0);
+    // Not read from the keychain, because biometrics can unlock a vault whose VaultMeta is missing.
+    const { biometricEnabled, autoLockSec } = store.getState();
+    await saveVaultMeta({ schemaVersion: 1, ...pinSlot, biometricEnabled, autoLockSec });
   }
 
   async function enableBiometrics(promptMessage: string): Promise<void> {
@@ -214,6 +231,7 @@ export function createSessionStore(services: Services, database: Database): Sess
   return {
     ...store,
     loadSession: () => enqueueTask(loadSession),
+    reloadLockout: () => enqueueTask(reloadLockout),
     createVault: (pin) => enqueueTask(() => createVault(pin)),
     submitPin: (pin) =>
       enqueueTask(() => submitPin(pin).catch((error: unknown) => ({ status: reportUnavailableKeys(error) }))),

@@ -1,9 +1,8 @@
 import { setImmediate as flushPromises } from "node:timers/promises";
 
-import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
-
 import { buildEntry } from "@tests/support/builders";
 import { advanceClock, createTestVault, TEST_PIN } from "@tests/support/testVault";
+import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
 
 const HOST = "shop.example.com";
 const DATA_URI = "data:image/x-icon;base64,AAABAAEA";
@@ -26,7 +25,10 @@ async function lockAndUnlock({ stores }) {
 }
 
 function countCachedIcons({ services }) {
-  return services.sqlite.prepare("SELECT count(*) FROM local_data WHERE collection = 'siteIcons'").pluck().get();
+  return services.sqlite
+    .prepare("SELECT count(*) FROM local_data WHERE collection = 'siteIcons'")
+    .pluck()
+    .get();
 }
 
 test("a cached icon is not downloaded again after the next unlock", async () => {
@@ -49,20 +51,23 @@ test("the database holds neither the host nor the icon as plaintext", async () =
 test.each([
   ["without an icon", async () => null, 7 * millisecondsInDay],
   ["that is unreachable", () => Promise.reject(new Error("network failure")), millisecondsInHour],
-])("a site %s is not requested again until the failure expires", async (_, fetchImplementation, lifetimeMs) => {
-  const app = await createIconVault(fetchImplementation);
-  advanceClock(0);
-  await loadIcon(app);
-  await lockAndUnlock(app);
+])(
+  "a site %s is not requested again until the failure expires",
+  async (_, fetchImplementation, lifetimeMs) => {
+    const app = await createIconVault(fetchImplementation);
+    advanceClock(0);
+    await loadIcon(app);
+    await lockAndUnlock(app);
 
-  advanceClock(lifetimeMs - 1);
-  await loadIcon(app);
-  expect(app.fetchIcon).toHaveBeenCalledTimes(1);
+    advanceClock(lifetimeMs - 1);
+    await loadIcon(app);
+    expect(app.fetchIcon).toHaveBeenCalledTimes(1);
 
-  advanceClock(1);
-  await loadIcon(app);
-  expect(app.fetchIcon).toHaveBeenCalledTimes(2);
-});
+    advanceClock(1);
+    await loadIcon(app);
+    expect(app.fetchIcon).toHaveBeenCalledTimes(2);
+  },
+);
 
 test("an expired icon is kept while its site is unreachable", async () => {
   const app = await createIconVault();
@@ -78,7 +83,9 @@ describe("with six visible rows and slow sites", () => {
   async function watchSixHosts() {
     const resolvers = [];
     const app = await createIconVault(() => new Promise((resolve) => resolvers.push(resolve)));
-    const unwatchers = [1, 2, 3, 4, 5, 6].map((number) => app.stores.siteIcons.watchHost(`${number}.example.com`));
+    const unwatchers = [1, 2, 3, 4, 5, 6].map((number) =>
+      app.stores.siteIcons.watchHost(`${number}.example.com`),
+    );
     await flushPromises();
     return { ...app, resolvers, unwatchers };
   }

@@ -1,9 +1,9 @@
 import { act, screen } from "@testing-library/react-native";
 import { buildEntry } from "@tests/support/builders";
-import { enterNewPin, enterPin } from "@tests/support/enterPin";
+import { enterNewPin, enterPin, pressDigits } from "@tests/support/enterPin";
 import { fillField, pressButton, pressControl, renderApp, restartApp } from "@tests/support/renderApp";
 import { setVisibility } from "@tests/support/setVisibility";
-import { advanceClock } from "@tests/support/testVault";
+import { advanceClock, TEST_PIN } from "@tests/support/testVault";
 
 const WRONG_PIN = "905172";
 const NEW_PIN = "73920184";
@@ -119,6 +119,17 @@ describe("auto-lock", () => {
   });
 });
 
+test("digits that were not submitted are cleared in the background", async () => {
+  const app = await renderVault();
+  await pressButton("Lock now");
+  await pressDigits(TEST_PIN);
+
+  await setVisibility(app, "background");
+  await setVisibility(app, "active");
+
+  expect(screen.getByLabelText("0 digits entered")).toBeVisible();
+});
+
 describe("wrong PINs", () => {
   test("a wrong PIN says how many tries are left", async () => {
     await renderVault();
@@ -137,6 +148,17 @@ describe("wrong PINs", () => {
 
     expect(screen.getByText("Too many wrong PINs. Try again in 0:20.")).toBeVisible();
     expect(screen.getByRole("button", { name: "1" })).toBeDisabled();
+  });
+
+  test("a clock that moves back does not lengthen the countdown", async () => {
+    const app = await renderLockedOutApp();
+
+    await setVisibility(app, "background");
+    advanceClock(-3_600_000);
+    await setVisibility(app, "active");
+    advanceClock(10_000);
+
+    expect(await screen.findByText("Too many wrong PINs. Try again in 0:20.")).toBeVisible();
   });
 
   test("the PIN unlocks once the lockout ends", async () => {
@@ -221,6 +243,21 @@ describe("recovery", () => {
     await fillField("Recovery key", recoveryKey);
     await pressButton("Continue");
     await enterNewPin(NEW_PIN);
+
+    expect(await screen.findByText("GitHub")).toBeVisible();
+  });
+
+  test("biometrics set a new PIN for a vault whose PIN slot is missing", async () => {
+    const app = await renderVault();
+    await enableBiometrics(app, async () => true);
+    await app.services.keychain.removeItem("vaultMeta");
+    await restartApp(app);
+
+    await pressButton(/^Use Face ID/);
+    await screen.findByText("Choose a new PIN");
+    await enterNewPin(NEW_PIN);
+    await pressButton("Lock now");
+    await enterPin(NEW_PIN);
 
     expect(await screen.findByText("GitHub")).toBeVisible();
   });

@@ -56,7 +56,7 @@ function ReadFailedScreen(): ReactNode {
 
 export function LockScreen({ navigation }: ScreenProps<"Lock">): ReactNode {
   const { t } = useTranslation();
-  const status = useStore(useStores().session, (state) => state.status);
+  const { status, hasEraseFailed } = useStore(useStores().session);
 
   if (status === "readFailed") return <ReadFailedScreen />;
   if (status === "keysUnavailable") {
@@ -70,6 +70,7 @@ export function LockScreen({ navigation }: ScreenProps<"Lock">): ReactNode {
   return (
     <ScreenLayout>
       <LockHeader />
+      {hasEraseFailed && <Banner tone="danger" message={t("lock.erase.failed")} />}
       <UnlockPanel
         secondaryAction={{ label: t("lock.forgot.title"), onPress: () => navigation.navigate("ForgotPin") }}
       />

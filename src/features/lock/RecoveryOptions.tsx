@@ -11,7 +11,7 @@ import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { useBiometricMethod } from "@/hooks/useBiometricMethod";
 import { Card } from "@/ui/Card";
 import { ListRow } from "@/ui/ListRow";
-import { IconTile } from "@/ui/Tile";
+import { RowIcon } from "@/ui/RowIcon";
 import { useToast } from "@/ui/toast";
 
 /** The ways to open or replace a vault without its PIN, least destructive first. */
@@ -20,7 +20,11 @@ export function RecoveryOptions(): ReactNode {
   const navigation = useAppNavigation();
   const { autoLock, recovery, routeRequests, session } = useStores();
   const { showToast } = useToast();
-  const biometricEnabled = useStore(session, (state) => state.biometricEnabled);
+  // `biometricEnabled` is lost together with the PIN slot, while the biometric item can still exist.
+  const canTryBiometrics = useStore(
+    session,
+    (state) => state.biometricEnabled || state.status === "keysUnavailable",
+  );
   const hasRecoveryKey = useStore(recovery, (state) => state.hasRecoveryKey);
   const biometricMethod = useBiometricMethod();
   const [isEraseSheetOpen, setIsEraseSheetOpen] = useState(false);
@@ -39,10 +43,10 @@ export function RecoveryOptions(): ReactNode {
   return (
     <>
       <Card>
-        {biometricEnabled && biometricMethod && (
+        {canTryBiometrics && biometricMethod && (
           <ListRow
             hasChevron
-            leading={<IconTile icon={biometricMethod.icon} />}
+            leading={<RowIcon icon={biometricMethod.icon} />}
             title={biometricMethod.label}
             subtitle={t("lock.forgot.biometricsHint")}
             onPress={resetPinWithBiometrics}
@@ -50,7 +54,7 @@ export function RecoveryOptions(): ReactNode {
         )}
         <ListRow
           hasChevron={hasRecoveryKey}
-          leading={<IconTile icon={LifeBuoyIcon} />}
+          leading={<RowIcon icon={LifeBuoyIcon} />}
           title={t(hasRecoveryKey ? "lock.forgot.recoveryKey" : "lock.forgot.noRecoveryKey")}
           subtitle={t(hasRecoveryKey ? "lock.forgot.recoveryKeyHint" : "lock.forgot.noRecoveryKeyHint")}
           onPress={hasRecoveryKey ? () => navigation.navigate("ResetPinWithRecoveryKey") : undefined}
@@ -58,7 +62,7 @@ export function RecoveryOptions(): ReactNode {
       </Card>
       <Card>
         <ListRow
-          leading={<IconTile icon={EraserIcon} tone="danger" />}
+          leading={<RowIcon icon={EraserIcon} tone="danger" />}
           title={t("lock.forgot.erase")}
           titleColor="danger"
           subtitle={t("lock.forgot.eraseHint")}

@@ -128,6 +128,17 @@ describe("security", () => {
     expect(await screen.findByText("Welcome to Keydue")).toBeVisible();
     expect(services.sqlite.prepare("SELECT id FROM records").all()).toEqual([]);
   });
+
+  test("a failed erase is reported on the lock screen", async () => {
+    const { services } = await renderSettings([buildEntry()]);
+    await pressButton("Erase this phone's vault");
+    await pressControl("switch", /^I understand/);
+    services.sqlite.pragma("query_only = ON");
+
+    await pressButton("Erase vault");
+
+    expect(await screen.findByText("Couldn't erase the vault. Try again.")).toBeVisible();
+  });
 });
 
 describe("categories", () => {
