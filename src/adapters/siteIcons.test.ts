@@ -34,7 +34,9 @@ function serveRedirect(location) {
 
 /** Resolves when the request arrives. */
 function serveNoResponse() {
-  return new Promise((resolve) => server.use(http.get(ICON_URL, () => new Promise(() => resolve(undefined)))));
+  return new Promise((resolve) =>
+    server.use(http.get(ICON_URL, () => new Promise(() => resolve(undefined)))),
+  );
 }
 
 test("an icon is identified by its bytes, whatever its Content-Type", async () => {

@@ -5,9 +5,10 @@ import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
 
 import { parseAppUrl } from "@/domain/autofill/appUrl";
-import { formatCardNumber, parseCardDigits } from "@/domain/entries/card";
+import { formatCardNumber } from "@/domain/entries/card";
 import type { Entry } from "@/domain/entries/entry";
 import {
+  getClipboardValue,
   getFieldValue,
   isSecretField,
   listTextFieldNames,
@@ -46,8 +47,7 @@ function TextFieldRow({ entry, name }: { entry: Entry; name: TextFieldName }): R
       value={formatValue()}
       hint={name === "password" ? formatPasswordAge() : undefined}
       isSecret={isSecretField(name)}
-      // Payment forms often cut off a number that is pasted with spaces.
-      onCopy={() => copySecret(label, name === "cardNumber" ? (parseCardDigits(value) ?? value) : value)}
+      onCopy={() => copySecret(label, getClipboardValue(entry, name))}
     />
   );
 }
@@ -69,7 +69,15 @@ function UrlRow({ url }: { url: string }): ReactNode {
       onPress={() => void Linking.openURL(site.href).catch(() => showToast(t("entries.openSiteFailed")))}
     />
   );
-  return <FieldRow label={label} value={url} trailing={openButton} onCopy={() => copySecret(label, url)} />;
+  return (
+    <FieldRow
+      label={label}
+      value={url}
+      maxLineCount={2}
+      trailing={openButton}
+      onCopy={() => copySecret(label, url)}
+    />
+  );
 }
 
 /** The filled fields of `entry` as read-only cards. The parent spaces them. */

@@ -9,15 +9,20 @@ test.each([
   expect(formatCardNumber(cardNumber)).toBe(expectedText);
 });
 
-test.each(["03/2029", "3/29", "0329", "032029", " 03 - 2029 ", "０３／２９"])("the expiry %s is March 2029", (text) => {
-  expect(parseCardExpiry(text)).toBe("03/2029");
-});
+test.each(["03/2029", "3/29", "0329", "032029", " 03 - 2029 ", "０３／２９"])(
+  "the expiry %s is March 2029",
+  (text) => {
+    expect(parseCardExpiry(text)).toBe("03/2029");
+  },
+);
 
 test.each(["13/29", "00/29", "129", "03/202", "03", "March 2029"])("%s is not an expiry", (text) => {
   expect(parseCardExpiry(text)).toBeNull();
 });
 
 test.each([
+  ["1", "1"],
+  ["3", "03"],
   ["03", "03"],
   ["032", "03/2"],
   ["03/", "03/"],

@@ -24,7 +24,7 @@ export function parseCardExpiry(text: string): string | null {
   return month && year ? `${month.padStart(2, "0")}/20${year}` : null;
 }
 
-/** Inserts the slash after the month, since a number pad has no key for it. */
+/** Pads a one-digit month and inserts the slash after it, since a number pad has no key for that. */
 export function formatExpiryInput(text: string): string {
-  return text.replace(/^(\d{2})(\d+)$/, "$1/$2");
+  return text.replace(/^[2-9]$/, "0$&").replace(/^(\d{2})(\d+)$/, "$1/$2");
 }

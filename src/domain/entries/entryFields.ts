@@ -1,5 +1,6 @@
 import { dequal } from "dequal/lite";
 
+import { parseCardDigits } from "./card";
 import { type Entry, type EntryType, TEMPLATE_FIELD_NAMES, type TemplateFieldName } from "./entry";
 
 /** The fields that hold one text value and that a template chooses among. */
@@ -38,6 +39,12 @@ export function isSecretField(name: TextFieldName): boolean {
 
 export function getFieldValue(entry: Entry, name: TextFieldName): string {
   return name === "username" || name === "password" ? entry[name] : (entry.fields[name] ?? "");
+}
+
+/** A card number loses its spaces, because payment forms often cut off a number that has them. */
+export function getClipboardValue(entry: Entry, name: TextFieldName): string {
+  const value = getFieldValue(entry, name);
+  return name === "cardNumber" ? (parseCardDigits(value) ?? value) : value;
 }
 
 /** The template's fields in display order, then any other field with a value, as an import can produce. */

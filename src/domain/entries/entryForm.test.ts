@@ -1,6 +1,5 @@
-import fc from "fast-check";
-
 import { buildEntry } from "@tests/support/builders";
+import fc from "fast-check";
 
 import { applyEntryForm, createEntryForm } from "./entryForm";
 import { entryFormSchema } from "./entryFormSchema";
@@ -44,7 +43,11 @@ describe("applyEntryForm", () => {
   test("the title, username and URLs are trimmed", () => {
     const changes = { title: " Mail ", username: "alex ", urls: [{ value: " example.com" }] };
 
-    expect(applyChanges(buildEntry(), changes)).toMatchObject({ title: "Mail", username: "alex", urls: ["example.com"] });
+    expect(applyChanges(buildEntry(), changes)).toMatchObject({
+      title: "Mail",
+      username: "alex",
+      urls: ["example.com"],
+    });
   });
 
   test("blank URLs and blank custom fields are dropped", () => {

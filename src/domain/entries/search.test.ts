@@ -60,7 +60,13 @@ test("matches rank by title start, word start, title, details and notes", () => 
     { title: "Bankside" },
   ];
 
-  expect(searchTitles(entryValues, "bank")).toEqual(["Bankside", "Riverbank Bank", "Databank", "In URL", "In notes"]);
+  expect(searchTitles(entryValues, "bank")).toEqual([
+    "Bankside",
+    "Riverbank Bank",
+    "Databank",
+    "In URL",
+    "In notes",
+  ]);
 });
 
 test("entries of equal rank keep their order", () => {

@@ -1,9 +1,8 @@
 import { act, screen } from "@testing-library/react-native";
-import { subDays } from "date-fns/subDays";
-import { Linking } from "react-native";
-
 import { buildEntry } from "@tests/support/builders";
 import { pressButton, renderApp } from "@tests/support/renderApp";
+import { subDays } from "date-fns/subDays";
+import { Linking } from "react-native";
 
 const FAKE_TIMER_OPTIONS = { doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] };
 

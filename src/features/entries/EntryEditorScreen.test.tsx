@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-
 import { buildEntry } from "@tests/support/builders";
 import { fillField, pressButton, pressControl, renderApp, restartApp } from "@tests/support/renderApp";
+import { setVisibility } from "@tests/support/setVisibility";
 import { advanceClock, simulateFullDisk, TEST_PIN } from "@tests/support/testVault";
 
 const login = buildEntry({ title: "Mail", username: "alex", password: "old password" });
@@ -14,11 +14,13 @@ async function openNewEntry(templateName) {
   return app;
 }
 
+function requestEditor({ stores }, params) {
+  return act(async () => stores.routeRequests.requestRoute({ name: "EntryEditor", params }));
+}
+
 async function openEditor(entry, params = {}) {
   const app = await renderApp({ items: [entry] });
-  await act(async () =>
-    app.stores.routeRequests.requestRoute({ name: "EntryEditor", params: { entryId: entry.id, ...params } }),
-  );
+  await requestEditor(app, { entryId: entry.id, ...params });
   return app;
 }
 
@@ -39,7 +41,12 @@ describe("templates", () => {
   test("a login saves its credentials and several websites", async () => {
     const app = await openNewEntry("Login");
     await pressButton("Add website");
-    await fillFields({ Username: "alex", Password: " pass word ", Website: "example.com", "Website 2": "example.org" });
+    await fillFields({
+      Username: "alex",
+      Password: " pass word ",
+      Website: "example.com",
+      "Website 2": "example.org",
+    });
 
     expect(await saveEntry(app)).toMatchObject({
       type: "login",
@@ -122,7 +129,17 @@ describe("fields", () => {
     await fillFields({ "Field 1 name": "Support PIN", "Field 1 value": "4821" });
     await pressControl("switch", "Keep hidden");
 
-    expect((await saveEntry(app)).customFields).toEqual([{ name: "Support PIN", value: "4821", isHidden: true }]);
+    expect((await saveEntry(app)).customFields).toEqual([
+      { name: "Support PIN", value: "4821", isHidden: true },
+    ]);
+  });
+
+  test("a revealed password keeps a keyboard that does not learn", async () => {
+    await openEditor(login);
+
+    await pressButton("Show Password");
+
+    expect(screen.getByLabelText("Password")).toHaveProp("keyboardType", "visible-password");
   });
 
   test("removing a website keeps the others", async () => {
@@ -158,7 +175,9 @@ describe("fields", () => {
   });
 
   test("an imported card keeps its odd expiry when its password is edited", async () => {
-    const app = await openEditor(buildEntry({ type: "card", password: "old", fields: { expiry: "Dec 2029" } }));
+    const app = await openEditor(
+      buildEntry({ type: "card", password: "old", fields: { expiry: "Dec 2029" } }),
+    );
 
     await fillField("Password", "new");
 
@@ -209,14 +228,21 @@ describe("saving", () => {
     expect(await saveEntry(app)).toMatchObject({ username: "sam", password: "synced password" });
   });
 
-  test.each(["moveToTrash", "deletePermanently"])("a save after %s brings the entry back", async (actionName) => {
-    const app = await openEditor(login);
-    await fillField("Username", "sam");
+  test.each(["moveToTrash", "deletePermanently"])(
+    "a save after %s brings the entry back",
+    async (actionName) => {
+      const app = await openEditor(login);
+      await fillField("Username", "sam");
 
-    await act(() => app.stores.vault[actionName]([login.id]));
+      await act(() => app.stores.vault[actionName]([login.id]));
 
-    expect(await saveEntry(app)).toMatchObject({ title: "Mail", username: "sam", password: "old password" });
-  });
+      expect(await saveEntry(app)).toMatchObject({
+        title: "Mail",
+        username: "sam",
+        password: "old password",
+      });
+    },
+  );
 });
 
 describe("drafts", () => {
@@ -224,9 +250,9 @@ describe("drafts", () => {
     const app = await openNewEntry("Login");
     await fillField("Password", "unsaved password");
 
-    await act(async () => app.services.appLifecycle.setVisibility("background"));
+    await setVisibility(app, "background");
     advanceClock(120_000);
-    await act(async () => app.services.appLifecycle.setVisibility("active"));
+    await setVisibility(app, "active");
     expect(screen.queryByLabelText("Password")).toBeNull();
     await unlockVault(app);
 
@@ -242,7 +268,10 @@ describe("drafts", () => {
     await unlockVault(restartedApp);
 
     expect(await screen.findByLabelText("Website 2")).toHaveDisplayValue("example.org");
-    expect(await saveEntry(restartedApp)).toMatchObject({ title: "New title", urls: ["example.com", "example.org"] });
+    expect(await saveEntry(restartedApp)).toMatchObject({
+      title: "New title",
+      urls: ["example.com", "example.org"],
+    });
   });
 
   test("a restored draft does not revert an edit that arrived before the lock", async () => {
@@ -254,6 +283,41 @@ describe("drafts", () => {
     await unlockVault(restartedApp);
 
     expect(await saveEntry(restartedApp)).toMatchObject({ username: "sam", password: "synced password" });
+  });
+
+  test("a lock during the save leaves no draft", async () => {
+    const app = await openNewEntry("Login");
+    const { session } = app.stores;
+    session.getVault().addChangeListener(session.lockVault);
+    await pressButton("Save");
+
+    await unlockVault(await restartApp(app));
+
+    expect(await screen.findByText("New title")).toBeOnTheScreen();
+    expect(screen.queryByLabelText("Title")).toBeNull();
+  });
+
+  test("a draft survives a second request for its editor", async () => {
+    const app = await openEditor(login);
+    await fillField("Username", "sam");
+    await requestEditor(app, { entryId: login.id });
+
+    await unlockVault(await restartApp(app));
+
+    expect(await screen.findByLabelText("Username")).toHaveDisplayValue("sam");
+  });
+
+  test("discarded changes do not return after a lock", async () => {
+    const app = await openNewEntry("Login");
+    await setVisibility(app, "inactive");
+    await setVisibility(app, "active");
+    await pressButton("Close");
+    await pressButton("Discard changes");
+
+    await unlockVault(await restartApp(app));
+
+    expect(await screen.findByText("Add your first password")).toBeOnTheScreen();
+    expect(screen.queryByLabelText("Title")).toBeNull();
   });
 
   test("closing a changed form asks first", async () => {

@@ -15,14 +15,8 @@ interface EntryMenuProps {
 
 export function EntryMenu({ entry, onSelect, onClose }: EntryMenuProps): ReactNode {
   const { t } = useTranslation();
-  const { copyUsername, copyPassword, editEntry, toggleFavorite, deleteEntry } = useEntryActions(entry);
+  const { copyActions, editEntry, toggleFavorite, deleteEntry } = useEntryActions(entry);
   const selectEntry = { label: t("entries.actions.select"), icon: ListChecksIcon, onPress: onSelect };
-  const actions = [copyUsername, copyPassword, editEntry, toggleFavorite, selectEntry, deleteEntry];
-  return (
-    <ActionSheet
-      title={entry.title}
-      actions={actions.filter((action) => action !== null)}
-      onClose={onClose}
-    />
-  );
+  const actions = [...copyActions, editEntry, toggleFavorite, selectEntry, deleteEntry];
+  return <ActionSheet title={entry.title} actions={actions} onClose={onClose} />;
 }

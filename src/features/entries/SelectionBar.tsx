@@ -15,6 +15,7 @@ import { IconButton } from "@/ui/IconButton";
 import { Text } from "@/ui/Text";
 import { useToast } from "@/ui/toast";
 import { SPACING } from "@/ui/tokens";
+import { useIsNarrowLayout } from "@/ui/useIsNarrowLayout";
 
 interface SelectionBarProps {
   selectedEntries: Entry[];
@@ -28,7 +29,9 @@ export function SelectionBar({ selectedEntries, onSelectAll, onDone }: Selection
   const { showToast } = useToast();
   const moveToTrash = useMoveToTrash();
   const [isChoosingCategory, setIsChoosingCategory] = useState(false);
+  const isNarrow = useIsNarrowLayout();
   const count = selectedEntries.length;
+  const countText = t("entries.selection.count", { count });
 
   const [restoreCategories] = useAsyncAction((previousEntries: Entry[]) =>
     vault.saveItems(
@@ -53,8 +56,8 @@ export function SelectionBar({ selectedEntries, onSelectAll, onDone }: Selection
   return (
     <View style={styles.bar}>
       <IconButton icon={XIcon} label={t("entries.selection.end")} onPress={onDone} />
-      <Text variant="control" aria-live="polite" style={styles.count}>
-        {t("entries.selection.count", { count })}
+      <Text variant="control" aria-live="polite" aria-label={countText} style={styles.count}>
+        {isNarrow ? count : countText}
       </Text>
       <IconButton icon={CheckCheckIcon} label={t("entries.selection.selectAll")} onPress={onSelectAll} />
       {count > 0 && (

@@ -7,8 +7,8 @@ import { usePlanLimitGuard } from "@/hooks/usePlanLimit";
 import type { ScreenProps } from "@/routes";
 import { Card } from "@/ui/Card";
 import { ListRow } from "@/ui/ListRow";
+import { RowIcon } from "@/ui/RowIcon";
 import { ScreenLayout } from "@/ui/ScreenLayout";
-import { IconTile } from "@/ui/Tile";
 
 export function TemplatePickerScreen({ navigation, route }: ScreenProps<"TemplatePicker">): ReactNode {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ export function TemplatePickerScreen({ navigation, route }: ScreenProps<"Templat
             accessibilityHint={t(`entries.templates.${type}`)}
             title={t(`entries.types.${type}`)}
             subtitle={t(`entries.templates.${type}`)}
-            leading={<IconTile icon={TEMPLATE_ICONS[type]} />}
+            leading={<RowIcon icon={TEMPLATE_ICONS[type]} />}
             hasChevron
             onPress={() => guardPlanLimit(() => navigation.replace("EntryEditor", { type, ...route.params }))}
           />

@@ -19,8 +19,8 @@ export const VaultEntryRow = memo(function VaultEntryRow({
   onOpen,
   onOpenMenu,
 }: VaultEntryRowProps): ReactNode {
-  const { copyPassword, toggleFavorite, deleteEntry } = useEntryActions(entry);
-  const actions = [copyPassword, toggleFavorite, deleteEntry].filter((action) => action !== null);
+  const { copyMainSecret, toggleFavorite, deleteEntry } = useEntryActions(entry);
+  const actions = [copyMainSecret, toggleFavorite, deleteEntry].filter((action) => action !== null);
   return (
     <SwipeableRow rowKey={entry.id} actions={actions}>
       <EntryRow

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-
-import * as entrySummaryModule from "@/domain/entries/entrySummary";
 import { buildCategory, buildEntry } from "@tests/support/builders";
 import { fillField, pressButton, pressControl, renderApp } from "@tests/support/renderApp";
 import { TEST_PIN } from "@tests/support/testVault";
+
+import * as entrySummaryModule from "@/domain/entries/entrySummary";
 
 const category = buildCategory({ name: "Work" });
 const bank = buildEntry({ title: "Bank", username: "alex", password: "G6%tM1#aZp8!vL3q" });
@@ -124,7 +124,10 @@ describe("search and filters", () => {
 
     await pressButton("Save");
 
-    expect(stores.vault.getState().entries[0]).toMatchObject({ title: "Alarm code", categoryId: category.id });
+    expect(stores.vault.getState().entries[0]).toMatchObject({
+      title: "Alarm code",
+      categoryId: category.id,
+    });
   });
 
   test("the query is kept after returning from an entry", async () => {
@@ -139,14 +142,21 @@ describe("search and filters", () => {
 });
 
 describe("row actions", () => {
-  test("the long-press menu copies the password", async () => {
-    const { services } = await renderApp({ items });
+  test.each([
+    ["Copy username", { username: "alex" }, "alex"],
+    ["Copy password", { password: " pass word " }, " pass word "],
+    ["Copy two-factor code", { totpSecret: "GEZDGNBVGY3TQOJQGEZDGNBVGY3TQOJQ" }, "287082"],
+    ["Copy card number", { type: "card", fields: { cardNumber: "4111 1111 1111 1111" } }, "4111111111111111"],
+    ["Copy security code", { type: "card", fields: { securityCode: "007" } }, "007"],
+  ])("the long-press menu offers %s", async (actionLabel, values, expectedText) => {
+    const { services } = await renderApp({ items: [buildEntry(values)] });
     const copySecret = jest.spyOn(services.clipboard, "copySecret").mockResolvedValue();
-    fireEvent(getRow("Bank"), "longPress");
+    fireEvent(getRow("Example"), "longPress");
+    jest.spyOn(Date, "now").mockReturnValue(59_000);
 
-    await pressButton("Copy password");
+    await pressButton(actionLabel);
 
-    expect(copySecret).toHaveBeenCalledWith("G6%tM1#aZp8!vL3q", 60_000);
+    expect(copySecret).toHaveBeenCalledWith(expectedText, 60_000);
   });
 
   test("a screen reader can run a swipe action", async () => {
@@ -180,7 +190,11 @@ describe("selection", () => {
 
     await moveSelectionToWork();
 
-    expect(vault.getState().entries.map((entry) => entry.categoryId)).toEqual([category.id, category.id, null]);
+    expect(vault.getState().entries.map((entry) => entry.categoryId)).toEqual([
+      category.id,
+      category.id,
+      null,
+    ]);
   });
 
   test("Undo returns each moved entry to its own category", async () => {
