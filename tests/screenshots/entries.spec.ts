@@ -1,5 +1,6 @@
 import { expect, type Page, test } from "@playwright/test";
 
+import { TEST_PIN } from "../../dev/testPin";
 import { buildEntry } from "../support/builders";
 import { captureScreen } from "../support/captureScreen";
 import { clickButton, fillInput, openPreview, runDevControl } from "../support/preview";
@@ -8,6 +9,13 @@ import { swipeRowLeft } from "../support/swipeRowLeft";
 async function openSampleVault(page: Page) {
   await openPreview(page);
   await runDevControl(page, "Vault: add sample items");
+}
+
+function executeSql(page: Page, statement: string) {
+  return page.evaluate(
+    (source) => globalThis.keydue.stores.database.runTransaction((sql) => sql.execAsync(source)),
+    statement,
+  );
 }
 
 test("empty vault and new entries", async ({ page }) => {
@@ -20,6 +28,37 @@ test("empty vault and new entries", async ({ page }) => {
   await fillInput(page, "Expiration date", "1329");
   await clickButton(page, "Save");
   await captureScreen(page, "entry-editor-errors");
+  await clickButton(page, "Close");
+  await captureScreen(page, "entry-editor-discard");
+});
+
+test("failed save", async ({ page }) => {
+  await openPreview(page);
+  await runDevControl(page, "Vault: create empty");
+  await clickButton(page, "Add a login");
+  await captureScreen(page, "entry-editor-new");
+  await fillInput(page, "Title", "Northwind Bank");
+  await executeSql(page, "DROP TABLE outbox");
+  await clickButton(page, "Save");
+  await expect(page.getByText(/^Couldn't save/)).toBeVisible();
+  await captureScreen(page, "entry-editor-save-failed");
+});
+
+test("damaged record", async ({ page }) => {
+  await openSampleVault(page);
+  await clickButton(page, "Lock now");
+  await executeSql(page, "UPDATE records SET envelope = zeroblob(64) WHERE rowid = 1");
+  await page.evaluate((pin) => globalThis.keydue.stores.session.submitPin(pin), TEST_PIN);
+  await expect(page.getByText(/^1 saved item is damaged/)).toBeVisible();
+  await captureScreen(page, "vault-damaged");
+});
+
+test("large vault", async ({ page }) => {
+  await openPreview(page);
+  await runDevControl(page, "Vault: add 400 logins");
+  await captureScreen(page, "vault-large");
+  await page.getByRole("searchbox").fill("and");
+  await captureScreen(page, "vault-search");
 });
 
 test("vault list", async ({ page }) => {
@@ -39,10 +78,15 @@ test("row actions", async ({ page }) => {
   await clickButton(page, "Select");
   await page.getByRole("checkbox", { name: /^GitHub/ }).click();
   await captureScreen(page, "vault-selection");
+  await clickButton(page, "Move to category");
+  await captureScreen(page, "vault-move-to-category");
+  await clickButton(page, "Close");
   await clickButton(page, "Stop selecting");
   await swipeRowLeft(page, /^GitHub/);
   await expect(page.getByRole("button", { name: "Copy password", exact: true })).toBeVisible();
   await captureScreen(page, "vault-swipe");
+  await clickButton(page, "Delete");
+  await captureScreen(page, "vault-undo");
 });
 
 test("login detail and editor", async ({ page }) => {
@@ -56,7 +100,12 @@ test("login detail and editor", async ({ page }) => {
   await captureScreen(page, "entry-editor-end");
 });
 
-for (const [type, name] of Object.entries({ card: /^Everyday Visa/, wifi: /^Home Wi-Fi/, identity: /^Passport/, note: /^Bike lock/ })) {
+for (const [type, name] of Object.entries({
+  card: /^Everyday Visa/,
+  wifi: /^Home Wi-Fi/,
+  identity: /^Passport/,
+  note: /^Bike lock/,
+})) {
   test(`${type} detail and editor`, async ({ page }) => {
     await openSampleVault(page);
     await clickButton(page, name);
@@ -71,7 +120,10 @@ test("long content", async ({ page }) => {
     title: "Municipal water and electricity customer portal for the holiday apartment",
     username: "alexandra.morgan-fitzgerald+utilities@accounts.example.com",
     password: "kT7#vQm2-xR9pLw4Nb8z".repeat(4),
-    urls: [`https://portal.example.com/login?next=${"a1b2c3d4".repeat(12)}`, "android://QUJDRA==@com.example.portal/"],
+    urls: [
+      `https://portal.example.com/login?next=${"a1b2c3d4".repeat(12)}`,
+      "android://QUJDRA==@com.example.portal/",
+    ],
     notes: "The meter is in the basement, behind the bicycles. ".repeat(10),
   });
   await openPreview(page);
@@ -81,4 +133,6 @@ test("long content", async ({ page }) => {
   await clickButton(page, /^Municipal/);
   await clickButton(page, "Show Password");
   await captureScreen(page, "entry-detail-long");
+  await clickButton(page, "Edit");
+  await captureScreen(page, "entry-editor-long");
 });

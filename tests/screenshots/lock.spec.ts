@@ -1,12 +1,8 @@
-import { expect, type Page, test } from "@playwright/test";
+import { expect, test } from "@playwright/test";
 
 import { TEST_PIN } from "../../dev/testPin";
 import { captureScreen } from "../support/captureScreen";
-import { clickButton, openPreview, runDevControl } from "../support/preview";
-
-async function clickDigits(page: Page, digits: string) {
-  for (const digit of digits) await clickButton(page, digit);
-}
+import { clickButton, clickDigits, openPreview, runDevControl } from "../support/preview";
 
 test("setup", async ({ page }) => {
   await openPreview(page);
@@ -18,6 +14,14 @@ test("setup", async ({ page }) => {
   await clickButton(page, "Close");
 
   await clickButton(page, "Get started");
+  await clickDigits(page, "123456");
+  await clickButton(page, "Continue");
+  await captureScreen(page, "setup-predictable-pin");
+  await clickButton(page, "Use it anyway");
+  await clickDigits(page, TEST_PIN);
+  await clickButton(page, "Continue");
+  await captureScreen(page, "setup-pin-mismatch");
+
   await clickDigits(page, TEST_PIN);
   await captureScreen(page, "setup-pin");
   await clickButton(page, "Continue");

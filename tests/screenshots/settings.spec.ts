@@ -20,6 +20,15 @@ test("settings", async ({ page }) => {
   await clickButton(page, "Change PIN");
   await captureScreen(page, "settings-confirm-pin");
   await clickButton(page, "Close");
+  await openRoute(page, "ChangePin");
+  await captureScreen(page, "settings-change-pin");
+  await clickButton(page, "Back");
+  await clickButton(page, /^Auto-lock/);
+  await captureScreen(page, "settings-auto-lock");
+  await clickButton(page, "Close");
+  await clickButton(page, /^Language/);
+  await captureScreen(page, "settings-language");
+  await clickButton(page, "Close");
   await scrollToHeading(page, "Your data");
   await captureScreen(page, "settings-data");
   await scrollToHeading(page, "Privacy");
