@@ -41,7 +41,9 @@ describe("the offer", () => {
 
     await pressControl("radio", /Monthly/);
 
-    expect(screen.getByText(/charged \$2\.99 now and every month until you cancel/)).toBeVisible();
+    expect(
+      screen.getByText(/charged \$2\.99 now, and the plan renews automatically every month/),
+    ).toBeVisible();
   });
 
   test("shows progress until the store answers", async () => {
@@ -116,7 +118,7 @@ describe("a purchase", () => {
   });
 
   test.each([
-    ["refusing", /^Purchase cancelled/],
+    ["refusing", /^Purchase canceled/],
     ["unreachable", /^Couldn't complete the purchase/],
   ])("can be repeated when the store is %s", async (mode, expectedMessage) => {
     const { services } = await renderPremium();
