@@ -7,6 +7,8 @@ export async function renderPicker(app, caller, credentials = null) {
   const requestId = app.services.autofill.openPicker({ caller, credentials });
   render(<AutofillApp {...app} requestId={requestId} />);
   await act(async () => {});
+  // FlashList sets state in the frame after it mounts.
+  await act(() => new Promise(requestAnimationFrame));
   return app;
 }
 

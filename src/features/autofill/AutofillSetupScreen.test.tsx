@@ -73,8 +73,15 @@ describe("the setup screen", () => {
 describe("the prompt", () => {
   const queryPrompt = () => screen.queryByRole("button", { name: "Set up autofill" });
 
+  /** The offer of a recovery key comes first, in the same banner position. */
+  async function renderVault(options) {
+    const app = await renderApp(options);
+    await act(() => app.stores.recovery.dismissPrompt());
+    return app;
+  }
+
   test("appears with the first login and leads to the setup screen", async () => {
-    const { stores } = await renderApp({ items: [buildEntry({ type: "note" })] });
+    const { stores } = await renderVault({ items: [buildEntry({ type: "note" })] });
     expect(queryPrompt()).toBeNull();
 
     await act(() => stores.vault.saveItems([buildEntry()]));
@@ -84,7 +91,7 @@ describe("the prompt", () => {
   });
 
   test("is not offered again after a restart", async () => {
-    const app = await renderApp({ items: [buildEntry()] });
+    const app = await renderVault({ items: [buildEntry()] });
     await pressButton("Set up autofill");
 
     await restartApp(app);
@@ -95,7 +102,7 @@ describe("the prompt", () => {
   });
 
   test("is not offered while autofill is on", async () => {
-    await renderApp({ items: [buildEntry()], services: { autofill: createAutofill({ isEnabled: true }) } });
+    await renderVault({ items: [buildEntry()], services: { autofill: createAutofill({ isEnabled: true }) } });
 
     await screen.findByRole("button", { name: /Example/ });
     expect(queryPrompt()).toBeNull();

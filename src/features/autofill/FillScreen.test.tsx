@@ -35,6 +35,9 @@ function queryButton(name) {
 describe("a locked vault", () => {
   async function openLockedPicker(app) {
     app.stores.session.lockVault();
+    // The user leaves the app for the browser, which opens the picker.
+    app.services.appLifecycle.setVisibility("background");
+    app.services.appLifecycle.setVisibility("active");
     return renderPicker(app, mailCaller);
   }
 

@@ -50,8 +50,8 @@ describe("a new login", () => {
   });
 
   test("stays on screen when the disk is full", async () => {
-    const { services } = await openPicker([], { username: "alex", password: "x".repeat(10_000) });
-    simulateFullDisk(services);
+    const { services, stores } = await openPicker([], { username: "alex", password: "x".repeat(10_000) });
+    await simulateFullDisk({ services, stores });
 
     await pressButton("Save");
 
