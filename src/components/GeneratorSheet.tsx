@@ -4,17 +4,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import {
-  DEFAULT_PASSPHRASE_OPTIONS,
-  generatePassphrase,
-  type PassphraseOptions,
-} from "@/domain/generator/passphrase";
-import {
-  DEFAULT_PASSWORD_OPTIONS,
-  generatePassword,
-  type PasswordOptions,
-} from "@/domain/generator/password";
-import type { GetRandomBytes } from "@/domain/generator/randomChoice";
-import { useServices } from "@/hooks/appContext";
+  GENERATOR_MODES,
+  generateSecret,
+  type GeneratorSettings,
+} from "@/domain/generator/generatorSettings";
+import { useServices, useStores } from "@/hooks/appContext";
 import { useCopySecret } from "@/hooks/useCopySecret";
 import { Button } from "@/ui/Button";
 import { PaddedCard } from "@/ui/Card";
@@ -27,26 +21,6 @@ import { SPACING } from "@/ui/tokens";
 import { PassphraseOptionRows, PasswordOptionRows } from "./GeneratorOptions";
 import { PasswordStrengthMeter } from "./PasswordStrengthMeter";
 
-const MODES = ["password", "passphrase"] as const;
-
-interface GeneratorSettings {
-  mode: (typeof MODES)[number];
-  passwordOptions: PasswordOptions;
-  passphraseOptions: PassphraseOptions;
-}
-
-const DEFAULT_SETTINGS: GeneratorSettings = {
-  mode: "password",
-  passwordOptions: DEFAULT_PASSWORD_OPTIONS,
-  passphraseOptions: DEFAULT_PASSPHRASE_OPTIONS,
-};
-
-function generateSecret(settings: GeneratorSettings, getRandomBytes: GetRandomBytes): string {
-  return settings.mode === "password"
-    ? generatePassword(settings.passwordOptions, getRandomBytes)
-    : generatePassphrase(settings.passphraseOptions, getRandomBytes);
-}
-
 interface GeneratorSheetProps {
   /** Called before `onClose`. Without it the sheet only offers Copy. */
   onUse?: (password: string) => void;
@@ -56,9 +30,10 @@ interface GeneratorSheetProps {
 export function GeneratorSheet({ onUse, onClose }: GeneratorSheetProps): ReactNode {
   const { t } = useTranslation();
   const { getRandomBytes } = useServices().cryptography;
+  const { generator } = useStores();
   const copySecret = useCopySecret();
-  const [settings, setSettings] = useState(DEFAULT_SETTINGS);
-  const [secret, setSecret] = useState(() => generateSecret(DEFAULT_SETTINGS, getRandomBytes));
+  const [settings, setSettings] = useState(generator.getState);
+  const [secret, setSecret] = useState(() => generateSecret(settings, getRandomBytes));
 
   function regenerateSecret(changes?: Partial<GeneratorSettings>): void {
     const nextSettings = { ...settings, ...changes };
@@ -66,7 +41,13 @@ export function GeneratorSheet({ onUse, onClose }: GeneratorSheetProps): ReactNo
     setSecret(generateSecret(nextSettings, getRandomBytes));
   }
 
+  function copyGeneratedSecret(): void {
+    generator.saveSettings(settings);
+    copySecret(t(`security.generator.modes.${settings.mode}`), secret);
+  }
+
   function submitSecret(): void {
+    generator.saveSettings(settings);
     onUse?.(secret);
     onClose();
   }
@@ -77,7 +58,7 @@ export function GeneratorSheet({ onUse, onClose }: GeneratorSheetProps): ReactNo
         <Button
           variant={onUse ? "secondary" : "primary"}
           label={t("common.copy")}
-          onPress={() => copySecret(t(`security.generator.modes.${settings.mode}`), secret)}
+          onPress={copyGeneratedSecret}
         />
       </View>
       {onUse && (
@@ -106,7 +87,10 @@ export function GeneratorSheet({ onUse, onClose }: GeneratorSheetProps): ReactNo
       </PaddedCard>
       <SegmentedControl
         label={t("security.generator.mode")}
-        options={MODES.map((mode) => ({ label: t(`security.generator.modes.${mode}`), value: mode }))}
+        options={GENERATOR_MODES.map((mode) => ({
+          label: t(`security.generator.modes.${mode}`),
+          value: mode,
+        }))}
         value={settings.mode}
         onChange={(mode) => regenerateSecret({ mode })}
       />

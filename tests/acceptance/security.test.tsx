@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { buildEntry, buildSubscription } from "@tests/support/builders";
 import { fillField, pressButton, pressControl, renderApp } from "@tests/support/renderApp";
-import { http, HttpResponse } from "msw";
+import { delay, http, HttpResponse } from "msw";
 import { setupServer } from "msw/node";
 import { Linking } from "react-native";
 
@@ -80,6 +80,17 @@ describe("breach check", () => {
 
     expect(await screen.findByText("Can't check now")).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Breached: Not checked" })).toBeOnTheScreen();
+  });
+
+  test("Cancel stops Check all and leaves the password not checked", async () => {
+    await renderForumLogin("password");
+    await pressControl("tab", "Security");
+    server.use(http.all("*", () => delay("infinite")));
+    await pressButton("Check all for breaches");
+
+    await pressButton("Cancel");
+
+    expect(await screen.findByText("1 password not checked for breaches")).toBeOnTheScreen();
   });
 
   test("Check all puts a badge on the Vault list", async () => {
@@ -189,8 +200,9 @@ describe("generator", () => {
   test("the last character class cannot be turned off", async () => {
     await openGenerator();
 
-    for (const name of ["Uppercase letters", "Lowercase letters", "Symbols", "Digits"])
+    for (const name of ["Uppercase letters", "Lowercase letters", "Symbols", "Digits"]) {
       await pressControl("switch", name);
+    }
 
     expect(screen.getByRole("switch", { name: "Digits" })).toBeChecked();
   });
@@ -201,6 +213,17 @@ describe("generator", () => {
     await pressControl("radio", "Passphrase");
 
     expect(screen.getByText(/^[a-z]+(-[a-z]+){5}$/)).toBeOnTheScreen();
+  });
+
+  test("the generator opens with the options of the last copied password", async () => {
+    await openGenerator();
+    await pressControl("switch", "Symbols");
+    await pressButton("Copy");
+    await pressButton("Close");
+
+    await pressButton("Password generator");
+
+    expect(screen.getByRole("switch", { name: "Symbols" })).not.toBeChecked();
   });
 
   test("the strength meter follows the typed password", async () => {
