@@ -1,3 +1,4 @@
+import ChevronRightIcon from "lucide-react-native/icons/chevron-right";
 import CopyIcon from "lucide-react-native/icons/copy";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,7 +12,6 @@ import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
 import { SPACING } from "@/ui/tokens";
 import { Touchable } from "@/ui/Touchable";
-import { useIsNarrowLayout } from "@/ui/useIsNarrowLayout";
 
 import { EntryIcon } from "./EntryIcon";
 import { TotpCountdown } from "./TotpCountdown";
@@ -19,17 +19,24 @@ import { TotpCountdown } from "./TotpCountdown";
 function CopyCodeButton({ entry }: { entry: Entry }): ReactNode {
   const { t } = useTranslation();
   const { code, remainingSeconds, copyCode } = useTotpCode(entry);
-  if (!code) return <Text variant="secondary">{t("totp.noCode")}</Text>;
+  if (!code)
+    return (
+      <Text variant="secondary" color="warning">
+        {t("totp.unavailable")}
+      </Text>
+    );
   const groupedCode = groupTotpCode(code);
   return (
     <Touchable
       aria-label={t("totp.copyCodeFor", { code: groupedCode, title: entry.title })}
       onPress={copyCode}
-      style={styles.code}
+      style={styles.line}
     >
-      <Text variant="mono">{groupedCode}</Text>
-      <Icon icon={CopyIcon} color="secondaryText" size={16} />
       <TotpCountdown remainingSeconds={remainingSeconds} periodSeconds={entry.totpPeriod} />
+      <Text variant="code" style={styles.fill}>
+        {groupedCode}
+      </Text>
+      <Icon icon={CopyIcon} size={18} />
     </Touchable>
   );
 }
@@ -37,10 +44,9 @@ function CopyCodeButton({ entry }: { entry: Entry }): ReactNode {
 /** A row of a Card with two controls: the entry's name calls `onPress`, and its live code copies itself. */
 export function TotpCodeRow({ entry, onPress }: { entry: Entry; onPress: () => void }): ReactNode {
   const rowStyle = useRowStyle();
-  const isNarrow = useIsNarrowLayout();
   return (
-    <View style={[rowStyle, isNarrow && styles.stackedRow]}>
-      <Touchable onPress={() => onPress()} style={[styles.entry, !isNarrow && styles.fill]}>
+    <View style={[rowStyle, styles.row]}>
+      <Touchable onPress={() => onPress()} style={styles.line}>
         <EntryIcon entry={entry} />
         <View style={styles.fill}>
           <Text numberOfLines={1}>{entry.title}</Text>
@@ -50,6 +56,7 @@ export function TotpCodeRow({ entry, onPress }: { entry: Entry; onPress: () => v
             </Text>
           ) : null}
         </View>
+        <Icon icon={ChevronRightIcon} color="secondaryText" size={18} />
       </Touchable>
       <CopyCodeButton entry={entry} />
     </View>
@@ -58,7 +65,6 @@ export function TotpCodeRow({ entry, onPress }: { entry: Entry; onPress: () => v
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  stackedRow: { flexDirection: "column", alignItems: "stretch", gap: 0 },
-  entry: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
-  code: { flexDirection: "row", alignItems: "center", justifyContent: "flex-end", gap: SPACING.sm },
+  row: { flexDirection: "column", alignItems: "stretch", gap: 0 },
+  line: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
 });

@@ -53,6 +53,9 @@ export function TransferScanner({ parts, onChange }: TransferScannerProps): Reac
         )
       }
     >
+      {/* The camera comes first, so that no message moves it or pushes it off a small screen. */}
+      <QrScanner onScan={handleScan} />
+      {errorCause && <Banner tone="danger" message={t(`totp.transfer.errors.${errorCause}`)} />}
       <PaddedCard>
         {firstPart ? (
           <>
@@ -66,9 +69,7 @@ export function TransferScanner({ parts, onChange }: TransferScannerProps): Reac
           <Text color="bodyText">{t("totp.transfer.instructions")}</Text>
         )}
       </PaddedCard>
-      {errorCause && <Banner tone="danger" message={t(`totp.transfer.errors.${errorCause}`)} />}
-      <QrScanner onScan={handleScan} />
-      <Text variant="secondary">{t("totp.transfer.samePhoneHint")}</Text>
+      {!firstPart && <Banner message={t("totp.transfer.samePhoneHint")} />}
     </ScreenLayout>
   );
 }
