@@ -19,17 +19,19 @@ function listSecrets({ vault }) {
 }
 
 describe("live code", () => {
-  beforeEach(() => jest.useFakeTimers({ now: PERIOD_START, doNotFake: ["nextTick", "setImmediate"] }));
   afterEach(() => jest.useRealTimers());
 
   function advanceTimers(durationMs) {
     return act(() => jest.advanceTimersByTimeAsync(durationMs));
   }
 
-  function renderLogins() {
-    return renderApp({
+  /** renderApp waits for a real animation frame, so the fake timers start after it. */
+  async function renderLogins() {
+    const app = await renderApp({
       items: [buildEntry({ title: "GitHub", totpSecret: SECRET }), buildEntry({ title: "Forum" })],
     });
+    jest.useFakeTimers({ now: PERIOD_START, doNotFake: ["nextTick", "setImmediate"] });
+    return app;
   }
 
   test("acceptance 5: the detail shows the reference authenticator's code and refreshes it every 30 seconds", async () => {

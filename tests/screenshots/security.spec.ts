@@ -28,6 +28,25 @@ test("security tab without findings", async ({ page }) => {
   await page.evaluate((item) => globalThis.keydue.stores.vault.saveItems([item]), entry);
   await clickButton(page, "Check all for breaches");
   await captureScreen(page, "security-clean");
+
+  await clickButton(page, "Breached: 0");
+  await captureScreen(page, "security-no-breaches");
+});
+
+test("an entry that cannot be checked and has an unsupported code", async ({ page }) => {
+  const entry = buildEntry({
+    title: "Forum",
+    password: "kT7#vQm2-xR9pLw4Nb8z",
+    totpSecret: "GEZDGNBVGY3TQOJQ",
+    totpDigits: 9,
+  });
+  await openVault(page, "Vault: create empty", [entry]);
+  await page.evaluate(() => globalThis.keydue.services.breachRanges.setIsReachable(false));
+  await page.getByRole("radio", { name: "Codes" }).click();
+  await captureScreen(page, "totp-codes-unsupported");
+
+  await clickButton(page, /Forum/);
+  await captureScreen(page, "security-offline-entry");
 });
 
 test("security tab with findings", async ({ page }) => {
@@ -77,6 +96,16 @@ test("generator", async ({ page }) => {
 
   await page.getByRole("radio", { name: "Passphrase" }).click();
   await captureScreen(page, "generator-passphrase");
+
+  await clickButton(page, "Close");
+  await page.evaluate(() => {
+    const { generator } = globalThis.keydue.stores;
+    const settings = generator.getState();
+    generator.saveSettings({ ...settings, passwordOptions: { ...settings.passwordOptions, length: 64 } });
+  });
+  await clickButton(page, "Add a login");
+  await clickButton(page, /^Generate/);
+  await captureScreen(page, "generator-long");
 });
 
 test("two-factor codes", async ({ page }) => {
@@ -103,6 +132,8 @@ test("two-factor codes", async ({ page }) => {
   await captureScreen(page, "totp-field-error");
 
   await clickButton(page, "Scan QR code");
+  await captureScreen(page, "totp-scan");
+
   await scanCode(page, `otpauth://hotp/alex?secret=${totpSecret}`);
   await captureScreen(page, "totp-scan-error");
 });
@@ -120,6 +151,8 @@ test("Google Authenticator import", async ({ page }) => {
     { issuer: "Office VPN", label: "amorgan", type: 1 },
   ];
   await scanCode(page, buildTransferCode(lastAccounts, { partIndex: 1, partCount: 2 }));
+  await captureScreen(page, "transfer-scan-progress");
+
   await scanCode(page, "https://example.com");
   await captureScreen(page, "transfer-scan-error");
 
@@ -129,4 +162,10 @@ test("Google Authenticator import", async ({ page }) => {
   ];
   await scanCode(page, buildTransferCode(firstAccounts, { partCount: 2 }));
   await captureScreen(page, "transfer-preview");
+
+  await clickButton(page, /^Import \d/);
+  await openTab(page, "Security");
+  await clickButton(page, "Import from Google Authenticator");
+  await scanCode(page, buildTransferCode(firstAccounts));
+  await captureScreen(page, "transfer-preview-duplicates");
 });

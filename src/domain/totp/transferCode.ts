@@ -43,8 +43,9 @@ const DEFAULT_ACCOUNT_MESSAGE = { secret: "", label: "", issuer: "", algorithm: 
 type AccountMessage = typeof DEFAULT_ACCOUNT_MESSAGE;
 
 function readAccountField(fieldNumber: number, message: AccountMessage, reader: PbfReader): void {
-  if (fieldNumber === ACCOUNT_FIELDS.secret)
+  if (fieldNumber === ACCOUNT_FIELDS.secret) {
     message.secret = toBase32(reader.readBytes(), { padding: false });
+  }
   if (fieldNumber === ACCOUNT_FIELDS.label) message.label = reader.readString();
   if (fieldNumber === ACCOUNT_FIELDS.issuer) message.issuer = reader.readString();
   if (fieldNumber === ACCOUNT_FIELDS.algorithm) message.algorithm = reader.readVarint();

@@ -12,6 +12,7 @@ import { PaddedCard } from "@/ui/Card";
 import { EmptyState } from "@/ui/EmptyState";
 import { ProgressBar } from "@/ui/ProgressBar";
 import { Spinner } from "@/ui/Spinner";
+import { Text } from "@/ui/Text";
 
 import { BreachCheckCard } from "./BreachCheckCard";
 import { FindingTiles } from "./FindingTiles";
@@ -26,6 +27,7 @@ export function AuditProgress(): ReactNode {
   return (
     <PaddedCard>
       <ProgressBar label={t("security.auditing")} progress={progress} />
+      <Text variant="secondary">{t("security.auditingHint")}</Text>
     </PaddedCard>
   );
 }

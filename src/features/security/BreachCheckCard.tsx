@@ -34,10 +34,15 @@ export function BreachCheckCard({ report }: { report: AuditReport }): ReactNode 
     <PaddedCard>
       <View style={styles.labels}>
         <Text variant="strong">
-          {uncheckedCount > 0 || oldestCheckedAt === null
+          {uncheckedCount > 0
             ? t("security.breach.unchecked", { count: uncheckedCount })
-            : t("security.breach.lastChecked", { date: formatDate(oldestCheckedAt) })}
+            : t("security.breach.title")}
         </Text>
+        {uncheckedCount === 0 && oldestCheckedAt !== null && (
+          <Text variant="secondary" color="bodyText">
+            {t("security.breach.lastChecked", { date: formatDate(oldestCheckedAt) })}
+          </Text>
+        )}
         <Text variant="secondary">{t("security.breach.privacy")}</Text>
       </View>
       {breachCheck.status === "failed" && (

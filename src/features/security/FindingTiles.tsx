@@ -44,10 +44,19 @@ function FindingTile({ finding, count, isSelected, onPress }: FindingTileProps):
     >
       <View style={styles.countRow}>
         <IconTile icon={icon} tone={count ? tone : "neutral"} />
-        {isNarrow && nameText}
-        <Text variant={count === null ? "secondary" : "title"} style={styles.count}>
-          {value}
-        </Text>
+        <View style={styles.labels}>
+          {isNarrow && nameText}
+          {count === null && (
+            <Text variant="secondary" style={!isNarrow && styles.count}>
+              {value}
+            </Text>
+          )}
+        </View>
+        {count !== null && (
+          <Text variant="title" style={styles.count}>
+            {value}
+          </Text>
+        )}
       </View>
       {!isNarrow && nameText}
     </Touchable>
@@ -89,6 +98,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   fullWidth: { flexBasis: "100%" },
-  countRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.md },
-  count: { flexGrow: 1, flexShrink: 1, paddingRight: SPACING.xs, textAlign: "right" },
+  countRow: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  labels: { flex: 1 },
+  count: { paddingRight: SPACING.xs, textAlign: "right" },
 });

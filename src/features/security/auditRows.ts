@@ -20,8 +20,9 @@ export function listAuditRows(
     const groups = groupFindingEntries(finding, report.entriesByFinding[finding], isBilled);
     if (groups.length > 0) rows.push({ type: "heading", key: finding, finding });
     for (const [groupIndex, group] of groups.entries()) {
-      if (finding === "reused")
+      if (finding === "reused") {
         rows.push({ type: "groupLabel", key: `group:${groupIndex}`, entryCount: group.length });
+      }
       group.forEach((entry, entryIndex) =>
         rows.push({
           type: "entry",
