@@ -3,8 +3,11 @@ import { setUpFakeServer } from "@tests/support/fakeServer";
 import { createPairedPhone, createSyncedPhone, relockPhone, syncPhones } from "@tests/support/syncPhones";
 import fc from "fast-check";
 
-const SEED = 20270108;
+import * as outbox from "@/storage/outbox";
+
 const RUN_COUNT = Number(process.env.CONVERGENCE_RUN_COUNT ?? 25);
+const PROPERTY_OPTIONS = { seed: 20_270_108, numRuns: RUN_COUNT };
+const TEST_TIMEOUT_MS = RUN_COUNT * 15_000;
 const START_TIME = Date.UTC(2027, 0, 8);
 /** Well below the 30 days after which trash is purged. */
 const MAX_CLOCK_SKEW_MS = 7 * 86_400_000;
@@ -32,7 +35,9 @@ const stepArbitrary = fc.record({
   phoneIndex: fc.nat(2),
   entryIndex: fc.nat(ENTRIES.length - 1),
 });
+const stepsArbitrary = fc.array(stepArbitrary, { maxLength: 80, size: "max" });
 const clockSkewArbitrary = fc.integer({ min: -MAX_CLOCK_SKEW_MS, max: MAX_CLOCK_SKEW_MS });
+const clockSkewsArbitrary = fc.tuple(clockSkewArbitrary, clockSkewArbitrary, clockSkewArbitrary);
 
 /** Runs `steps` and returns the saves that no phone permanently deleted, by record id. */
 async function runSteps(phones, clockSkews, steps) {
@@ -117,13 +122,31 @@ test(
   "three phones converge, and every save that was not permanently deleted is current or in history",
   async () => {
     await fc.assert(
-      fc.asyncProperty(
-        fc.tuple(clockSkewArbitrary, clockSkewArbitrary, clockSkewArbitrary),
-        fc.array(stepArbitrary, { maxLength: 80, size: "max" }),
-        expectConvergence,
-      ),
-      { seed: SEED, numRuns: RUN_COUNT },
+      fc.asyncProperty(clockSkewsArbitrary, stepsArbitrary, expectConvergence),
+      PROPERTY_OPTIONS,
     );
   },
-  RUN_COUNT * 15_000,
+  TEST_TIMEOUT_MS,
+);
+
+// A repair uploads and downloads everything, so it would hide a record that a push or pull lost.
+test(
+  "three phones converge without a repair when the server is never restored",
+  async () => {
+    const fullUploadSpy = jest.spyOn(outbox, "enqueueAllRecords");
+    const property = fc.asyncProperty(clockSkewsArbitrary, stepsArbitrary, async (clockSkews, steps) => {
+      fullUploadSpy.mockClear();
+
+      await expectConvergence(
+        clockSkews,
+        steps.filter((step) => step.action !== "restoreServer"),
+      );
+
+      // Once for the enrollment of each phone.
+      expect(fullUploadSpy).toHaveBeenCalledTimes(3);
+    });
+
+    await fc.assert(property, PROPERTY_OPTIONS);
+  },
+  TEST_TIMEOUT_MS,
 );

@@ -53,6 +53,7 @@ export function RecoveryKeyScreen({ navigation }: ScreenProps<"RecoveryKey">): R
   }
   return (
     <ScreenLayout title={t("recovery.title")} onBack={() => navigation.goBack()}>
+      {!isCreating && <RecoveryKeyWarning />}
       {createdAt === null ? (
         <StatusCard
           icon={KeyRoundIcon}
@@ -86,7 +87,6 @@ export function RecoveryKeyScreen({ navigation }: ScreenProps<"RecoveryKey">): R
           />
         </StatusCard>
       )}
-      {!isCreating && <RecoveryKeyWarning />}
       <Section label={t("recovery.uses.title")} footnote={t("recovery.uses.footnote")}>
         <ListRow
           leading={<IconTile icon={LockOpenIcon} />}

@@ -11,7 +11,7 @@ import { ListRow } from "@/ui/ListRow";
 import { Section } from "@/ui/Section";
 import { IconTile } from "@/ui/Tile";
 
-/** A bulk edit can cause hundreds of conflicts. Each one that is opened makes room for the next. */
+/** A bulk edit can cause hundreds of conflicts. The rest appear as these are dismissed. */
 const MAX_VISIBLE_CONFLICT_COUNT = 5;
 
 function ConflictRow({ itemId }: { itemId: string }): ReactNode {

@@ -30,7 +30,7 @@ export function JoinVaultScreen({ navigation }: ScreenProps<"JoinVault">): React
   const [isSubmitted, setIsSubmitted] = useState(false);
   const codeInputRef = useRef<TextInput>(null);
   const passcodeInputRef = useRef<TextInput>(null);
-  const { startEnrollment, isEnrolling, failure, clearFailure, confirmationSheet } = useEnrollment(
+  const { startEnrollment, isEnrolling, failure, clearFailure, confirmationSheets } = useEnrollment(
     (deviceName) => sync.joinVault(input, deviceName),
   );
   const codeError = parsePairingCode(input.code) ? undefined : t("sync.join.invalidCode");
@@ -108,7 +108,7 @@ export function JoinVaultScreen({ navigation }: ScreenProps<"JoinVault">): React
       {isScanning && (
         <PairingScanSheet onScan={(code) => updateInput({ code })} onClose={() => setIsScanning(false)} />
       )}
-      {confirmationSheet}
+      {confirmationSheets}
     </ScreenLayout>
   );
 }

@@ -21,7 +21,7 @@ export function RecoverFromCloudScreen({ navigation }: ScreenProps<"RecoverFromC
   const [text, setText] = useDraftState("");
   const [isMistyped, setIsMistyped] = useState(false);
   const recoveryKey = parseRecoveryKey(text);
-  const { startEnrollment, isEnrolling, failure, clearFailure, confirmationSheet } = useEnrollment(
+  const { startEnrollment, isEnrolling, failure, clearFailure, confirmationSheets } = useEnrollment(
     async (deviceName) => {
       if (!recoveryKey) throw new Error("recoveryKey is null: startEnrollment requires a valid key");
       await sync.restoreFromCloud(recoveryKey, deviceName);
@@ -58,7 +58,7 @@ export function RecoverFromCloudScreen({ navigation }: ScreenProps<"RecoverFromC
         onChange={updateText}
         onSubmit={submitKey}
       />
-      {confirmationSheet}
+      {confirmationSheets}
     </ScreenLayout>
   );
 }

@@ -98,7 +98,7 @@ export function SyncStatusCard(): ReactNode {
           onPress={() => navigation.navigate("Premium", { reason: "sync" })}
         />
       )}
-      {state.status !== "off" && (
+      {state.status !== "off" && state.downloadProgress === null && (
         <Button
           variant={state.problem && !isRevoked && !needsNewKey ? "primary" : "secondary"}
           label={t("sync.syncNow")}

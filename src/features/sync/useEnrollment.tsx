@@ -17,7 +17,7 @@ interface Enrollment {
   isEnrolling: boolean;
   failure: FailureReason | null;
   clearFailure: () => void;
-  confirmationSheet: ReactNode;
+  confirmationSheets: ReactNode;
 }
 
 /** What joining by pairing code and by recovery key share. Success leads to the Sync screen. */
@@ -43,7 +43,7 @@ export function useEnrollment(enroll: (deviceName: string) => Promise<void>): En
     else runEnrollment();
   }
 
-  const confirmationSheet = (
+  const confirmationSheets = (
     <>
       {warning && (
         <ConfirmationSheet
@@ -62,5 +62,5 @@ export function useEnrollment(enroll: (deviceName: string) => Promise<void>): En
     </>
   );
 
-  return { startEnrollment, isEnrolling, failure, clearFailure: () => setFailure(null), confirmationSheet };
+  return { startEnrollment, isEnrolling, failure, clearFailure: () => setFailure(null), confirmationSheets };
 }
