@@ -14,11 +14,11 @@ import { SHEET_SCREEN_OPTIONS, Stack } from "./stack";
 
 /** Each prompt renders its children when it has nothing to show, so the outermost that applies wins. */
 const vaultPrompt = (
-  <RecoveryKeyPrompt>
-    <AutofillPrompt>
-      <BackupReminder />
-    </AutofillPrompt>
-  </RecoveryKeyPrompt>
+  <BackupReminder>
+    <RecoveryKeyPrompt>
+      <AutofillPrompt />
+    </RecoveryKeyPrompt>
+  </BackupReminder>
 );
 
 export function VaultTab(): ReactNode {

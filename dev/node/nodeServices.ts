@@ -40,7 +40,8 @@ export function createNodeServices(databasePath = ":memory:"): NodeServices {
     sqlite,
     openSqlConnection: async () => createSqlConnection(sqlite),
     getDeviceLocales: () => [{ languageTag: "en-US", currencyCode: "USD" }],
-    getUptimeMs: () => performance.now(),
+    // The wall clock, so that a test advances both at once.
+    getUptimeMs: () => Date.now(),
     keychain,
     preferences: createMemoryStorage(),
     appLifecycle: createFakeAppLifecycle(),

@@ -1,7 +1,8 @@
 import { advanceClock, createTestVault, TEST_PIN } from "@tests/support/testVault";
 
 async function createVaultWithAutoLock(autoLockSec) {
-  const { services, stores } = await createTestVault();
+  let uptimeMs = 0;
+  const { services, stores } = await createTestVault({ services: { getUptimeMs: () => uptimeMs } });
   await stores.session.setAutoLockSec(autoLockSec);
   return {
     ...stores.autoLock,
@@ -9,7 +10,7 @@ async function createVaultWithAutoLock(autoLockSec) {
     getStatus: () => stores.session.getState().status,
     simulateBackground: async (durationMs) => {
       services.appLifecycle.setVisibility("background");
-      advanceClock(durationMs);
+      uptimeMs += durationMs;
       services.appLifecycle.setVisibility("active");
     },
   };
@@ -19,7 +20,6 @@ test.each([
   [60, 50_000, "unlocked"],
   [60, 60_000, "locked"],
   [900, 890_000, "unlocked"],
-  [900, -5000, "locked"],
 ])(
   "with auto-lock at %i s, a background period of %i ms leaves the vault %s",
   async (autoLockSec, durationMs, expectedStatus) => {
@@ -64,4 +64,14 @@ test("an unlock that completes in the background after the timeout locks again",
   await stores.session.submitPin(TEST_PIN);
 
   expect(stores.session.getState().status).toBe("locked");
+});
+
+test("setting the wall clock back does not delay auto-lock", async () => {
+  const app = await createVaultWithAutoLock(60);
+  app.setVisibility("background");
+  advanceClock(-3_600_000);
+
+  await app.simulateBackground(60_000);
+
+  expect(app.getStatus()).toBe("locked");
 });

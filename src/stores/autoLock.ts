@@ -1,4 +1,4 @@
-import type { AppLifecycle } from "@/services/appLifecycle";
+import type { Services } from "@/services";
 
 import type { SessionStore } from "./sessionStore";
 
@@ -18,25 +18,18 @@ export interface AutoLock {
 }
 
 interface BackgroundPeriod {
-  startedAt: number;
-  monotonicStartedAt: number;
-  timeoutMs: number;
+  /** In uptime, because whoever holds the phone can set the wall clock back. */
+  deadlineMs: number;
   timer: ReturnType<typeof setTimeout>;
 }
 
-export function createAutoLock(session: SessionStore, appLifecycle: AppLifecycle): AutoLock {
+export function createAutoLock(session: SessionStore, { appLifecycle, getUptimeMs }: Services): AutoLock {
   let openDialogCount = 0;
   let backgroundPeriod: BackgroundPeriod | null = null;
   let isLockedByUser = false;
 
   function lockIfExpired(): void {
-    if (!backgroundPeriod) return;
-    // The user can set the wall clock, and the monotonic clock stops during sleep, so both are checked.
-    const wallElapsedMs = Date.now() - backgroundPeriod.startedAt;
-    const monotonicElapsedMs = performance.now() - backgroundPeriod.monotonicStartedAt;
-    if (wallElapsedMs < 0 || Math.max(wallElapsedMs, monotonicElapsedMs) >= backgroundPeriod.timeoutMs) {
-      session.lockVault();
-    }
+    if (backgroundPeriod && getUptimeMs() >= backgroundPeriod.deadlineMs) session.lockVault();
   }
 
   function startBackgroundPeriod(): BackgroundPeriod {
@@ -46,7 +39,7 @@ export function createAutoLock(session: SessionStore, appLifecycle: AppLifecycle
     );
     // The timer fires only if the system keeps JavaScript running; the check on return covers the rest.
     const timer = setTimeout(session.lockVault, timeoutMs);
-    return { startedAt: Date.now(), monotonicStartedAt: performance.now(), timeoutMs, timer };
+    return { deadlineMs: getUptimeMs() + timeoutMs, timer };
   }
 
   session.subscribe((state, previousState) => {

@@ -29,7 +29,7 @@ export function createCoreStores(services: Services): CoreStores {
   const database = createDatabase(services.openSqlConnection);
   const session = createSessionStore(services, database);
   // The first lifecycle listener, so that the others see the lock state after auto-lock.
-  const autoLock = createAutoLock(session, services.appLifecycle);
+  const autoLock = createAutoLock(session, services);
   // The first unlocked effect, so that the others see the item lists.
   const vault = createVaultStore(session);
   const settings = createSettingsStore(services);

@@ -90,4 +90,6 @@ test("history", async ({ page }) => {
   await captureScreen(page, "history");
   await clickButton(page, /^Created/);
   await captureScreen(page, "history-preview");
+  await page.evaluate((itemId) => globalThis.keydue.stores.vault.deletePermanently([itemId]), editedItemId);
+  await captureScreen(page, "history-deleted");
 });

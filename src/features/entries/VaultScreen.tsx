@@ -96,7 +96,7 @@ export function VaultScreen({ prompt, adBanner }: VaultScreenProps): ReactNode {
   const menuEntry = useItem<Entry>(menuEntryId);
   const hasEntries = entries.length > 0;
   const isSearching = query.trim() !== "";
-  const isUnfiltered = !isSearching && filter.kind === "all";
+  const canShowBanners = !isSearching && filter.kind === "all" && !selectedIds;
   const rows = useMemo(() => (isSearching ? matches : groupByFavorite(matches)), [isSearching, matches]);
   const openEntry = useCallback(
     (entryId: string) => navigation.navigate("EntryDetail", { entryId }),
@@ -133,7 +133,7 @@ export function VaultScreen({ prompt, adBanner }: VaultScreenProps): ReactNode {
         <>
           <SearchBar label={t("entries.search.vault")} value={query} onChangeText={setQuery} />
           <FilterChips entries={entries} filter={filter} onChange={setFilter} />
-          {isUnfiltered && prompt}
+          {canShowBanners && prompt}
           {matches.length === 0 && (
             <NoResults
               query={query.trim()}
@@ -169,7 +169,7 @@ export function VaultScreen({ prompt, adBanner }: VaultScreenProps): ReactNode {
         subtitle={hasEntries ? countText : undefined}
         actions={headerActions}
         listHeader={listHeader}
-        listFooter={hasEntries && isUnfiltered && !selectedIds && adBanner}
+        listFooter={hasEntries && canShowBanners && adBanner}
         footer={selectionBar}
         floatingAction={selectedIds ? undefined : addAction}
         data={rows}
