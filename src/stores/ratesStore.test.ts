@@ -70,6 +70,7 @@ test.each([
   ["a 503", () => HttpResponse.json({}, { status: 503 })],
   ["a captive portal's page", () => HttpResponse.html("<h1>Sign in</h1>")],
   ["a zero rate", () => HttpResponse.json({ ...RATES, rates: { EUR: 0 } })],
+  ["a rate too small to divide by", () => HttpResponse.json({ ...RATES, rates: { EUR: 5e-324 } })],
   ["a rate that is text", () => HttpResponse.json({ ...RATES, rates: { EUR: "0.9" } })],
   ["an empty rate table", () => HttpResponse.json({ ...RATES, rates: {} })],
   ["another base currency", () => HttpResponse.json({ ...RATES, base: "EUR" })],

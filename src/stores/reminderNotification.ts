@@ -3,7 +3,7 @@ import type { TFunction } from "i18next";
 import { formatMoney } from "@/domain/subscriptions/amount";
 import { countDaysBetween } from "@/domain/subscriptions/calendarDate";
 import { getPriceOn } from "@/domain/subscriptions/prices";
-import { type Reminder, REMINDER_HOUR } from "@/domain/subscriptions/reminderPlan";
+import { type DatedReminder, type Reminder, REMINDER_HOUR } from "@/domain/subscriptions/reminderPlan";
 import type { NotificationRequest, ScheduledNotification } from "@/services/notifications";
 
 interface ReminderTextOptions {
@@ -14,7 +14,7 @@ interface ReminderTextOptions {
 }
 
 function formatTitle(
-  { subscription, renewalDate, reminderDate }: Reminder,
+  { subscription, renewalDate, reminderDate }: DatedReminder,
   { t, showsDetails }: ReminderTextOptions,
 ): string {
   const event = renewalDate === subscription.trialEndDate ? "trial" : "renewal";
@@ -36,14 +36,14 @@ function formatBody(
 }
 
 /** The part of a notification's id that is the same in every time zone. */
-function getIdPrefix({ subscription, reminderDate }: Reminder): string {
+function getIdPrefix({ subscription, reminderDate }: DatedReminder): string {
   return `${subscription.id}_${reminderDate}_`;
 }
 
 /** The title is compared too, so that a name does not stay after `showsDetails` is turned off. */
 export function isNotificationOfReminder(
   { id, title }: ScheduledNotification,
-  reminder: Reminder,
+  reminder: DatedReminder,
   options: ReminderTextOptions,
 ): boolean {
   return id.startsWith(getIdPrefix(reminder)) && title === formatTitle(reminder, options);

@@ -56,9 +56,19 @@ test("a number as Intl prints it is read in every locale", () => {
   );
 });
 
+test("a whole number with group separators is read in every locale", () => {
+  fc.assert(
+    fc.property(fc.nat(9_999_999), localeArbitrary, (wholeNumber, locale) => {
+      expect(parseAmount(wholeNumber.toLocaleString(locale), locale)).toBe(String(wholeNumber));
+    }),
+    { seed: 1, numRuns: 500 },
+  );
+});
+
 test.each([
   ["980.4", "JPY", "en", "¥980"],
   ["13500", "KRW", "ko", "₩13,500"],
+  ["54990.4", "IDR", "id", "Rp\u00A054.990"],
   ["1299", "EUR", "de", "1.299,00\u00A0€"],
   ["1.005", "USD", "en", "$1.01"],
 ])("%s %s is shown in %s as %s", (amount, currency, locale, expectedText) => {

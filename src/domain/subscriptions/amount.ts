@@ -76,8 +76,3 @@ export function formatMoney(amount: Big | string, currency: CurrencyCode, locale
 export function formatPercent(share: number, locale: string): string {
   return getNumberFormat(locale, { style: "percent", maximumFractionDigits: 0 }).format(share);
 }
-
-/** Without currency or decimals, for a chart's labels. */
-export function formatWholeAmount(amount: Big, locale: string): string {
-  return getNumberFormat(locale).format(amount.round().toNumber());
-}

@@ -22,6 +22,9 @@ export const CURRENCY_CODES = [
 ] as const;
 export type CurrencyCode = (typeof CURRENCY_CODES)[number];
 
+/** The rupiah has two decimals in ISO 4217, but no price uses them. */
+const WHOLE_UNIT_CURRENCIES = new Set<CurrencyCode>(["JPY", "KRW", "IDR"]);
+
 export function getFractionDigitCount(currency: CurrencyCode): number {
-  return currency === "JPY" || currency === "KRW" ? 0 : 2;
+  return WHOLE_UNIT_CURRENCIES.has(currency) ? 0 : 2;
 }

@@ -4,11 +4,12 @@ import { number, object, string } from "yup";
 import { CURRENCY_CODES, type CurrencyCode } from "./currency";
 
 const BASE_CURRENCY = "USD";
+/** Far above any real rate. It keeps the quotient of two rates finite. */
+const MAX_RATE = 1e12;
 const MAX_CACHE_AGE_MS = 24 * 60 * 60 * 1000;
 
-/** Division stops at 8 decimals, a millionth of a cent. The default of 20 takes twice as long. */
-const ConvertedAmount = Big();
-ConvertedAmount.DP = 8;
+/** A millionth of a cent. Rounding there removes the floating-point error of the rates' quotient. */
+const CONVERTED_DECIMAL_COUNT = 8;
 
 /** Units of each currency per US dollar. */
 type Rates = Partial<Record<CurrencyCode, number>>;
@@ -30,7 +31,14 @@ export interface Conversion {
 const rateCacheSchema = object({
   base: string().oneOf([BASE_CURRENCY]).required(),
   rates: object(
-    Object.fromEntries(CURRENCY_CODES.map((code) => [code, number().positive().lessThan(Infinity)])),
+    Object.fromEntries(
+      CURRENCY_CODES.map((code) => [
+        code,
+        number()
+          .min(1 / MAX_RATE)
+          .max(MAX_RATE),
+      ]),
+    ),
   )
     .required()
     .test((rates) => CURRENCY_CODES.some((code) => code !== BASE_CURRENCY && rates[code])),
@@ -62,5 +70,6 @@ export function convertAmount(
   if (currency === homeCurrency) return new Big(amount);
   const sourceRate = getRate(rates, currency);
   const homeRate = getRate(rates, homeCurrency);
-  return sourceRate && homeRate ? new ConvertedAmount(amount).times(homeRate).div(sourceRate) : null;
+  if (!sourceRate || !homeRate) return null;
+  return new Big(amount).times(homeRate / sourceRate).round(CONVERTED_DECIMAL_COUNT);
 }

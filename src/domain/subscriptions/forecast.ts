@@ -36,7 +36,7 @@ function listCharges(subscription: Subscription, dates: string[], conversion: Co
   for (const date of dates) {
     const amount = getPriceOn(subscription, date);
     const previousCharge = charges.at(-1);
-    // Decimal division is the slowest step, so each price is converted once.
+    // Decimal arithmetic is the slowest step, so each price is converted once.
     const homeAmount =
       previousCharge?.amount === amount
         ? previousCharge.homeAmount

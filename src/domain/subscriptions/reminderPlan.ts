@@ -12,7 +12,7 @@ const PLANNED_MONTH_COUNT = 24;
 /** The greatest difference between two time zones, from UTC-11 to UTC+14. */
 const MAX_OVERDUE_MS = 25 * 3_600_000;
 
-interface DatedReminder {
+export interface DatedReminder {
   subscription: Subscription;
   renewalDate: string;
   reminderDate: string;
@@ -26,6 +26,12 @@ export interface Reminder extends DatedReminder {
 
 function compareReminders(first: DatedReminder, second: DatedReminder): number {
   return compareDates(first.reminderDate, second.reminderDate);
+}
+
+/** The first date whose reminder time is after `timestamp`. */
+function getFirstReminderDate(timestamp: number, timeZone: TimeZone): string {
+  const date = timeZone.getDate(timestamp);
+  return timeZone.getTimestamp(date, REMINDER_HOUR) > timestamp ? date : addCalendarDays(date, 1);
 }
 
 function getReminderDate({ remindDaysBefore }: Subscription, renewalDate: string): string {
@@ -77,8 +83,7 @@ function listReminders(
  */
 export function planReminders(subscriptions: Subscription[], now: number, timeZoneName: string): Reminder[] {
   const timeZone = createTimeZone(timeZoneName);
-  const today = timeZone.getDate(now);
-  const fromDate = timeZone.getTimestamp(today, REMINDER_HOUR) > now ? today : addCalendarDays(today, 1);
+  const fromDate = getFirstReminderDate(now, timeZone);
   const billedSubscriptions = subscriptions.filter((subscription) => findNextRenewal(subscription, fromDate));
   const laterCount = Math.max(1, MAX_REMINDER_COUNT - billedSubscriptions.length);
   const reminderLists = billedSubscriptions.map((subscription) =>
@@ -111,8 +116,11 @@ export function listOverdueReminders(
   subscriptions: Subscription[],
   now: number,
   timeZoneName: string,
-): Reminder[] {
-  return planReminders(subscriptions, now - MAX_OVERDUE_MS, timeZoneName).filter(
-    ({ triggerAt }) => triggerAt <= now,
-  );
+): DatedReminder[] {
+  const timeZone = createTimeZone(timeZoneName);
+  const fromDate = getFirstReminderDate(now - MAX_OVERDUE_MS, timeZone);
+  const firstPlannedDate = getFirstReminderDate(now, timeZone);
+  return subscriptions
+    .flatMap((subscription) => listReminders(subscription, fromDate, 0, timeZone))
+    .filter(({ reminderDate }) => reminderDate < firstPlannedDate);
 }

@@ -37,7 +37,7 @@ export interface Subscription extends ItemBase {
   endDate?: string | null;
   /** The day on which the user cancelled. It is set only while `active` is false. */
   cancellationDate?: string | null;
-  /** When an edit last moved the next reminder, in epoch milliseconds. */
+  /** When the user last edited `nextRenewal` or `remindDaysBefore`, in epoch milliseconds. */
   rescheduledAt?: number;
   /** Oldest first. */
   priceChanges?: PriceChange[];

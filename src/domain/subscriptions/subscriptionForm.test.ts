@@ -59,18 +59,24 @@ test.each([
   expect(suggestNextRenewal({ startDate, cycle: "monthly" }, TODAY)).toBe(expectedDate);
 });
 
+test("a yearly subscription's trial is suggested to end after a week", () => {
+  expect(suggestNextRenewal({ startDate: TODAY, cycle: "yearly", isInTrial: true }, TODAY)).toBe(
+    "2027-02-27",
+  );
+});
+
 const priceChange = { effectiveDate: "2027-03-01", amount: "12" };
 
 test.each([
   [{ name: "  " }, "nameRequired"],
   [{ amount: "-5" }, "amountInvalid"],
   [{ amount: "9.999" }, "amountTooPrecise"],
-  [{ amount: "15.000", currency: "IDR" }, "amountTooPrecise"],
+  [{ amount: "15.000", currency: "EUR" }, "amountTooPrecise"],
   [{ amount: "1.000", currency: "JPY" }, "amountHasDecimals"],
   [{ amount: "9.5", currency: "JPY" }, "amountHasDecimals"],
   [{ nextRenewal: "2027-01-14" }, "dateBeforeStart"],
   [{ endDate: "2027-01-14" }, "dateBeforeStart"],
-  [{ priceChanges: [{ ...priceChange, amount: "" }] }, "amountInvalid"],
+  [{ priceChanges: [{ ...priceChange, amount: "" }] }, "amountRequired"],
   [{ priceChanges: [priceChange, priceChange] }, "dateDuplicated"],
 ])("%j is rejected with %s", (values, expectedCode) => {
   const initialValues = getFormValues(buildSubscription(), TODAY, "en");

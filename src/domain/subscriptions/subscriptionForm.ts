@@ -85,12 +85,16 @@ export function getFormValues(
   };
 }
 
-/** The renewal that follows from the start date and cycle. A subscription that starts today is already paid. */
+/**
+ * The renewal that follows from the start date and cycle. A subscription that starts today is already paid.
+ * A trial is assumed to last a week, so that a date left unchecked gives an early reminder, not a late one.
+ */
 export function suggestNextRenewal(
-  { startDate, cycle }: Pick<Subscription, "startDate" | "cycle">,
+  { startDate, cycle: billingCycle, isInTrial: hasTrial }: SubscriptionFormValues,
   today: string,
 ): string {
-  const fromDate = startDate === today ? addCalendarDays(today, 1) : today;
+  const cycle = hasTrial ? "weekly" : billingCycle;
+  const fromDate = startDate === today || hasTrial ? addCalendarDays(today, 1) : today;
   const schedule = { active: true, deletedAt: null, cycle, startDate, nextRenewal: startDate };
   return findNextRenewal(schedule, fromDate) ?? startDate;
 }

@@ -23,6 +23,7 @@ const THREE_DECIMALS_PATTERN = /\.\d{3}/;
 export type SubscriptionErrorCode =
   | "nameRequired"
   | "textTooLong"
+  | "amountRequired"
   | "amountInvalid"
   | "amountHasDecimals"
   | "amountTooPrecise"
@@ -34,6 +35,7 @@ function getRootValues(context: TestContext): SubscriptionFormValues {
 }
 
 function findAmountError(text: string, digitCount: number, locale: string): SubscriptionErrorCode | null {
+  if (text.trim() === "") return "amountRequired";
   const amount = parseAmount(text, locale);
   if (amount === null) return "amountInvalid";
   // Three decimals, as in "15.000", are more likely another locale's thousands.

@@ -40,6 +40,12 @@ test.each([
   expect(convertAmount("8", currency, conversion).toString()).toBe(expectedAmount);
 });
 
+test("a conversion has no floating-point error", () => {
+  const conversion = { homeCurrency: "GBP", rates: { EUR: 0.1, GBP: 0.3 } };
+
+  expect(convertAmount("0.335", "EUR", conversion).toString()).toBe("1.005");
+});
+
 test.each([
   ["2027-01-14", "0", "10"],
   ["2027-01-15", "10", "0"],

@@ -4,26 +4,25 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
-import { calculateForecast, type Charge, type ForecastMonth } from "@/domain/subscriptions/forecast";
+import { calculateForecast, type Charge } from "@/domain/subscriptions/forecast";
 import { useStores } from "@/hooks/appContext";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useDateFormat } from "@/hooks/useDateFormat";
 import { useSubscriptionFormat } from "@/hooks/useSubscriptionFormat";
 import { useToday } from "@/hooks/useToday";
 import type { ScreenProps } from "@/routes";
-import { Card, PaddedCard } from "@/ui/Card";
+import { Card } from "@/ui/Card";
 import { ListRow } from "@/ui/ListRow";
 import { ListScreenLayout } from "@/ui/ListScreenLayout";
-import { Text } from "@/ui/Text";
 import { SPACING } from "@/ui/tokens";
 
 import { ForecastChart } from "./ForecastChart";
+import { MonthStepper } from "./MonthStepper";
 import { Price } from "./Price";
 import { MissingRateBanner, RateDateNote } from "./RateNotices";
 import { Statistic } from "./Statistic";
 import { SubscriptionIcon } from "./SubscriptionIcon";
 import { useConversion } from "./useConversion";
-import { useMonthFormat } from "./useMonthFormat";
 
 function ChargeRow({ charge: { subscription, date, amount } }: { charge: Charge }): ReactNode {
   const navigation = useAppNavigation();
@@ -40,27 +39,6 @@ function ChargeRow({ charge: { subscription, date, amount } }: { charge: Charge 
   );
 }
 
-function MonthSummary({ month }: { month: ForecastMonth }): ReactNode {
-  const { t } = useTranslation();
-  const { formatAmount } = useSubscriptionFormat();
-  const { formatMonth } = useMonthFormat();
-  return (
-    <>
-      <View style={styles.monthHeading}>
-        <Text role="heading" variant="section">
-          {formatMonth(month.startDate)}
-        </Text>
-        <Text variant="strong">{formatAmount(month.total)}</Text>
-      </View>
-      {month.charges.length === 0 && (
-        <Card>
-          <ListRow title={t("subscriptions.forecast.noCharges")} titleColor="secondaryText" />
-        </Card>
-      )}
-    </>
-  );
-}
-
 export function ForecastScreen({ navigation }: ScreenProps<"Forecast">): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
@@ -72,14 +50,12 @@ export function ForecastScreen({ navigation }: ScreenProps<"Forecast">): ReactNo
     () => calculateForecast(subscriptions, conversion, today),
     [subscriptions, conversion, today],
   );
-  const [selectedStartDate, setSelectedStartDate] = useState<string>();
-  const selectedMonth =
-    forecast.months.find((month) => month.startDate === selectedStartDate) ?? forecast.months[0];
-  const charges = selectedMonth?.charges ?? [];
+  const [selectedIndex, setSelectedIndex] = useState(0);
+  const charges = forecast.months[selectedIndex]?.charges ?? [];
 
-  function selectMonth(month: ForecastMonth): void {
+  function selectMonth(monthIndex: number): void {
     void selectionAsync();
-    setSelectedStartDate(month.startDate);
+    setSelectedIndex(monthIndex);
   }
 
   return (
@@ -88,16 +64,23 @@ export function ForecastScreen({ navigation }: ScreenProps<"Forecast">): ReactNo
       onBack={() => navigation.goBack()}
       listHeader={
         <>
-          <PaddedCard>
-            <Statistic
-              variant="total"
-              label={t("subscriptions.forecast.total", { date: formatDate(forecast.endDate) })}
-              value={formatAmount(forecast.total)}
-            />
-            <ForecastChart months={forecast.months} selectedMonth={selectedMonth} onSelect={selectMonth} />
-          </PaddedCard>
+          <Card>
+            <View style={styles.summary}>
+              <Statistic
+                variant="total"
+                label={t("subscriptions.forecast.total", { date: formatDate(forecast.endDate) })}
+                value={formatAmount(forecast.total)}
+              />
+              <ForecastChart months={forecast.months} selectedIndex={selectedIndex} onSelect={selectMonth} />
+            </View>
+            <MonthStepper months={forecast.months} selectedIndex={selectedIndex} onSelect={selectMonth} />
+          </Card>
           <MissingRateBanner unconvertedCount={forecast.unconvertedCount} />
-          {selectedMonth && <MonthSummary month={selectedMonth} />}
+          {charges.length === 0 && (
+            <Card>
+              <ListRow title={t("subscriptions.forecast.noCharges")} titleColor="secondaryText" />
+            </Card>
+          )}
         </>
       }
       data={charges}
@@ -112,15 +95,4 @@ export function ForecastScreen({ navigation }: ScreenProps<"Forecast">): ReactNo
   );
 }
 
-const styles = StyleSheet.create({
-  monthHeading: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "baseline",
-    justifyContent: "space-between",
-    columnGap: SPACING.md,
-    paddingTop: SPACING.sm,
-    paddingLeft: SPACING.xs,
-    paddingRight: SPACING.lg,
-  },
-});
+const styles = StyleSheet.create({ summary: { padding: SPACING.lg, gap: SPACING.md } });

@@ -33,12 +33,14 @@ export function ConvertedAmount({ amount, currency }: PriceProps): ReactNode {
 }
 
 /** The value of a list row: the amount as it is charged, over its conversion. */
-export function Price({ amount, currency }: PriceProps): ReactNode {
+export function Price({ amount, currency, isMuted }: PriceProps & { isMuted?: boolean }): ReactNode {
   const { formatAmount } = useSubscriptionFormat();
   const isNarrow = useIsNarrowLayout();
   return (
     <View style={isNarrow ? styles.belowTitle : styles.besideTitle}>
-      <Text variant="strong">{formatAmount(amount, currency)}</Text>
+      <Text variant={isMuted ? "body" : "strong"} color={isMuted ? "secondaryText" : "text"}>
+        {formatAmount(amount, currency)}
+      </Text>
       <ConvertedAmount amount={amount} currency={currency} />
     </View>
   );

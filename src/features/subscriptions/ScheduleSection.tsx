@@ -27,8 +27,7 @@ export function ScheduleSection(): ReactNode {
 
   function updateSuggestedRenewal(): void {
     const values = getValues();
-    if (values.isRenewalSuggested && !values.isInTrial)
-      setValue("nextRenewal", suggestNextRenewal(values, today));
+    if (values.isRenewalSuggested) setValue("nextRenewal", suggestNextRenewal(values, today));
   }
 
   return (
@@ -57,7 +56,10 @@ export function ScheduleSection(): ReactNode {
               title={t("subscriptions.status.freeTrial")}
               subtitle={field.value ? t("subscriptions.editor.trialHint") : undefined}
               value={field.value}
-              onChange={field.onChange}
+              onChange={(hasTrial) => {
+                field.onChange(hasTrial);
+                updateSuggestedRenewal();
+              }}
             />
           )}
         />

@@ -3,6 +3,9 @@ import { View } from "react-native";
 
 import { Text } from "@/ui/Text";
 
+/** A longer amount would break across lines in the "total" variant on a phone 320 points wide. */
+const MAX_TOTAL_LENGTH = 14;
+
 interface StatisticProps {
   label: string;
   value: string;
@@ -13,7 +16,9 @@ export function Statistic({ label, value, variant = "strong" }: StatisticProps):
   return (
     <View accessible aria-label={`${label}, ${value}`}>
       <Text variant="secondary">{label}</Text>
-      <Text variant={variant}>{value}</Text>
+      <Text variant={variant === "total" && value.length > MAX_TOTAL_LENGTH ? "title" : variant}>
+        {value}
+      </Text>
     </View>
   );
 }

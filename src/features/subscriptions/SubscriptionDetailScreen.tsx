@@ -101,6 +101,7 @@ function SubscriptionDetail({ subscription, today }: DetailProps): ReactNode {
   const { formatAmount } = useSubscriptionFormat();
   const { editAction, deleteAction } = useSubscriptionActions(subscription);
   const { id, active, cancellationDate, currency } = subscription;
+  const yearlySaving = getYearlySaving(subscription, today);
   const [resumeSubscription] = useAsyncAction(() => vault.updateItems([id], RESUMPTION_CHANGES));
   return (
     <ScreenLayout
@@ -110,11 +111,11 @@ function SubscriptionDetail({ subscription, today }: DetailProps): ReactNode {
       <Header subscription={subscription} today={today} />
       <ConflictBanner itemId={id} />
       <CardExpiryBanner subscription={subscription} today={today} />
-      {cancellationDate ? (
+      {cancellationDate && yearlySaving.gt(0) ? (
         <Banner
           tone="success"
           message={t("subscriptions.cancel.saving", {
-            amount: formatAmount(getYearlySaving(subscription, today), currency),
+            amount: formatAmount(yearlySaving, currency),
           })}
         />
       ) : null}

@@ -44,7 +44,11 @@ export function SubscriptionRow({
       leading={<SubscriptionIcon subscription={subscription} />}
       value={
         <>
-          <Price amount={getPriceOn(subscription, chargeDate)} currency={subscription.currency} />
+          <Price
+            amount={getPriceOn(subscription, chargeDate)}
+            currency={subscription.currency}
+            isMuted={status.state !== "billed"}
+          />
           <StatusBadges
             status={status}
             isCardExpiring={card && findRenewalAfterCardExpiry(subscription, card, today) === chargeDate}

@@ -35,7 +35,9 @@ function LegendRow({ slice: { name, color, share, amountText } }: { slice: Label
         </Text>
         <Text variant="secondary">{percentText}</Text>
       </View>
-      <Text variant="control">{amountText}</Text>
+      <Text variant="control" style={styles.legendAmount}>
+        {amountText}
+      </Text>
     </View>
   );
 }
@@ -97,6 +99,14 @@ const styles = StyleSheet.create({
   },
   statistics: { flexGrow: 1, flexShrink: 1, gap: SPACING.sm },
   legendRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.md },
-  legendName: { flexGrow: 1, flexShrink: 1, flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  legendAmount: { marginLeft: "auto" },
+  legendName: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: "55%",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+  },
   shrinking: { flexShrink: 1 },
 });
