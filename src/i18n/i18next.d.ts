@@ -1,4 +1,4 @@
-import type { englishMessages } from "./locales/en";
+import type englishMessages from "./locales/en.json";
 
 declare module "i18next" {
   interface CustomTypeOptions {
