@@ -99,9 +99,11 @@ describe("entryFormSchema", () => {
   });
 
   test("fields within their own limits can exceed the entry's limit together", async () => {
-    const customFields = Array.from({ length: 7 }, () => ({ name: "Key", value: "鍵".repeat(5_000) }));
+    const value = "鍵".repeat(5_000);
+    const customFields = Array.from({ length: 50 }, () => ({ name: "Key", value }));
+    const urls = Array.from({ length: 20 }, () => ({ value }));
 
-    expect(await listErrors(buildEntry(), { customFields })).toEqual(["notes: entryTooLarge"]);
+    expect(await listErrors(buildEntry(), { customFields, urls })).toEqual(["notes: entryTooLarge"]);
   });
 
   test("unchanged imported values are valid", async () => {

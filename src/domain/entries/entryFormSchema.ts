@@ -1,6 +1,6 @@
-import { utf8fromStringLoose } from "@exodus/bytes/utf8.js";
 import { array, object, type ObjectSchema, string, type StringSchema, type TestContext } from "yup";
 
+import { isTooLargeToSync } from "../itemSize";
 import { parseTotpInput } from "../totp/totpInput";
 import { parseCardExpiry } from "./card";
 import { TEXT_FIELD_NAMES } from "./entryFields";
@@ -10,19 +10,11 @@ import type { EntryForm, EntryValues } from "./entryForm";
 export const MAX_LENGTHS = { nameLength: 200, valueLength: 5_000, notesLength: 20_000 } as const;
 export const MAX_URL_COUNT = 30;
 export const MAX_CUSTOM_FIELD_COUNT = 50;
-/** All values together, as UTF-8 JSON. The server accepts records of up to 256 KiB. */
-const MAX_ENTRY_BYTES = 96 * 1024;
-/** Replaces MAX_ENTRY_BYTES for an entry that was imported above it, so that it stays editable. */
-const MAX_IMPORTED_ENTRY_BYTES = 240 * 1024;
 
 export type EntryErrorCode = keyof typeof MAX_LENGTHS | "titleRequired" | "invalidExpiry" | "entryTooLarge";
 
 function getForm(context: TestContext): EntryForm {
   return context.from?.at(-1)?.value as EntryForm;
-}
-
-function countJsonBytes(value: unknown): number {
-  return utf8fromStringLoose(JSON.stringify(value)).length;
 }
 
 /** A field that was imported above its limit stays editable: only the entry's total size applies to it. */
@@ -56,10 +48,8 @@ const notesSchema = createTextSchema("notesLength", ({ notes }) => [notes]).test
   "entryTooLarge",
   "entryTooLarge",
   (_notes, context) => {
-    const { entryId: _entryId, initialValues, ...values } = getForm(context);
-    const initialByteCount = countJsonBytes(initialValues);
-    const maxByteCount = initialByteCount > MAX_ENTRY_BYTES ? MAX_IMPORTED_ENTRY_BYTES : MAX_ENTRY_BYTES;
-    return countJsonBytes(values) <= Math.max(maxByteCount, initialByteCount);
+    const { entryId: _entryId, initialValues: _initialValues, ...values } = getForm(context);
+    return !isTooLargeToSync(values);
   },
 );
 

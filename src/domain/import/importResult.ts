@@ -1,4 +1,5 @@
 import type { Entry } from "../entries/entry";
+import { isTooLargeToSync } from "../itemSize";
 import type { Subscription } from "../subscriptions/subscription";
 
 export const MAX_IMPORT_ROW_COUNT = 50_000;
@@ -89,16 +90,8 @@ export interface SubscriptionRow extends RowBase {
 export type ImportRow = EntryRow | SubscriptionRow;
 export type RowResult = ImportRow | SkippedRow;
 
-/** Leaves room for a record's other fields below the server's limit of 256 KiB. */
-const MAX_ROW_BYTE_COUNT = 180_000;
-const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
-
 /** An item that is too large to sync is reported instead of imported. */
 export function skipOversizedRow(result: RowResult): RowResult {
   if ("reason" in result) return result;
-  const json = JSON.stringify(result.values);
-  const isOversized =
-    json.length * MAX_UTF8_BYTES_PER_CODE_UNIT > MAX_ROW_BYTE_COUNT &&
-    new TextEncoder().encode(json).length > MAX_ROW_BYTE_COUNT;
-  return isOversized ? { rowNumber: result.rowNumber, reason: "rowTooLarge" } : result;
+  return isTooLargeToSync(result.values) ? { rowNumber: result.rowNumber, reason: "rowTooLarge" } : result;
 }

@@ -136,7 +136,7 @@ describe("malformed rows", () => {
   });
 
   test("a row that is too large to sync is reported", async () => {
-    const result = await parseLines([CHROME_HEADER, ALDER_ROW + "語".repeat(70_000)]);
+    const result = await parseLines([CHROME_HEADER, ALDER_ROW + "語".repeat(340_000)]);
 
     expect(result.skippedRows).toEqual([{ rowNumber: 2, reason: "rowTooLarge" }]);
   });
