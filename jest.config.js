@@ -34,6 +34,8 @@ module.exports = {
   modulePathIgnorePatterns: ["<rootDir>/server/", "<rootDir>/build/"],
   setupFilesAfterEnv: ["<rootDir>/tests/support/setUpJest.ts"],
   testTimeout: 120_000,
+  // A worker retains part of each test file's modules, so it is restarted above this size.
+  workerIdleMemoryLimit: "1GB",
   transform: { "\\.mjs$": preset.transform["\\.[jt]sx?$"] },
   transformIgnorePatterns: [
     `/node_modules/(?!(${TRANSFORMED_PACKAGES.join("|")}))`,

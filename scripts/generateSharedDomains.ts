@@ -1,4 +1,4 @@
-// Usage: npx tsx scripts/generateSharedDomains.ts <copy of https://publicsuffix.org/list/public_suffix_list.dat>
+// Usage: npm run generate:domains -- <copy of https://publicsuffix.org/list/public_suffix_list.dat>
 import { readFileSync, writeFileSync } from "node:fs";
 
 import { parseSiteUrl } from "@/domain/siteUrl";

@@ -73,7 +73,7 @@ describe("acknowledgement", () => {
   test("is not sent for a pending purchase", async () => {
     await purchaseWithResult("completed", [{ ...newPurchase, state: "pending" }]);
 
-    expect(KeydueBilling.acknowledgePurchase).not.toHaveBeenCalled();
+    expect(KeydueBilling.acknowledgePurchase.mock.calls).toEqual([]);
   });
 
   test("can fail without failing the purchase", async () => {
@@ -97,7 +97,7 @@ test.each([
 
   await billing.restore();
 
-  expect(KeydueBilling.syncPurchases).toHaveBeenCalledTimes(expectedCallCount);
+  expect(KeydueBilling.syncPurchases.mock.calls).toHaveLength(expectedCallCount);
 });
 
 test.each([

@@ -9,7 +9,7 @@ function getSortKey(item: Item): string {
   return `${foldText(getItemName(item))}\0${item.id}`;
 }
 
-export function sortItemsByName<Element extends Item>(items: Element[]): Element[] {
+function sortItemsByName<Element extends Item>(items: Element[]): Element[] {
   return items
     .map((item) => ({ item, sortKey: getSortKey(item) }))
     .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))

@@ -37,7 +37,7 @@ function readRequestBodies() {
 }
 
 function listRecordedEventNames() {
-  return readdirSync("src", { recursive: true })
+  return readdirSync("src", { recursive: true, encoding: "utf8" })
     .filter((path) => /(?<!\.test)\.tsx?$/.test(path))
     .flatMap((path) => [...readFileSync(`src/${path}`, "utf8").matchAll(/recordEvent\("(\w+)"\)/g)])
     .map(([, name]) => name);

@@ -134,9 +134,10 @@ describe("when the newest version of an entry is damaged", () => {
   });
 
   test("an edit of the previous version is current after a restart", async () => {
-    const app = await createDamagedVault();
+    const app = await restartStores(await createDamagedVault());
+    await app.stores.session.submitPin(TEST_PIN);
 
-    await (await reopenVault(app)).updateItems([entry.id], { title: "Edited" });
+    await app.stores.vault.updateItems([entry.id], { title: "Edited" });
 
     expect(listTitles(await reopenVault(app))).toEqual(["Edited"]);
   });

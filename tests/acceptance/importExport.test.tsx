@@ -95,7 +95,7 @@ describe("import", () => {
   test("a full disk imports nothing and keeps the preview", async () => {
     const { services, stores } = await startImport(buildChromeLines(50));
     await screen.findByText("50 new entries");
-    simulateFullDisk(services);
+    await simulateFullDisk({ services, stores });
 
     await pressButton("Add 50 entries");
 

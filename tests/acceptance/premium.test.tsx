@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { buildEntry, buildSubscription } from "@tests/support/builders";
 import { fillField, pressButton, pressControl, renderApp } from "@tests/support/renderApp";
 import { renderPicker } from "@tests/support/renderPicker";

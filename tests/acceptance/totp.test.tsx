@@ -81,7 +81,7 @@ describe("live code", () => {
 
   test.each([
     ["detail", "button", /GitHub/, [28, "Two-factor code", "309 848"]],
-    ["Codes list", "radio", "Codes", ["309 848", 28]],
+    ["Codes list", "radio", "Codes", [28, "309 848"]],
   ])(
     "a tick on the %s renders the code once and no other text",
     async (_screen, role, name, expectedTexts) => {

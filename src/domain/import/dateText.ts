@@ -87,7 +87,7 @@ export function readDate(text: string): DateReadings {
   return createReadings(formatIsoDate(third, second, first), formatIsoDate(third, first, second));
 }
 
-export function isAmbiguousDate({ dayFirst, monthFirst }: DateReadings): boolean {
+function isAmbiguousDate({ dayFirst, monthFirst }: DateReadings): boolean {
   return dayFirst !== null && monthFirst !== null && dayFirst !== monthFirst;
 }
 

@@ -54,7 +54,7 @@ export function useEntryActions(entry: Entry): EntryActions {
   function copyTotpCode(): void {
     const code = generateTotpCode(entry, Date.now());
     if (code) copySecret(t("entries.fields.totp"), code);
-    else showToast(t("totp.noCode"));
+    else showToast(t("totp.unavailable"));
   }
 
   const copyPassword = createCopyAction("password", CopyIcon);
