@@ -29,7 +29,7 @@ test("dragging across the forecast selects the bar under the pointer", async ({ 
 
 test("swiping a row offers to delete the subscription", async ({ page }) => {
   await swipeRowLeft(page, /^Example Plus/);
-  await page.getByText("Delete", { exact: true }).click();
+  await clickButton(page, "Delete");
 
   await expect(page.getByText("Know what you pay")).toBeVisible();
 });

@@ -17,7 +17,7 @@ export type TotpInputResult =
 
 const MIN_DIGIT_COUNT = 6;
 const MAX_DIGIT_COUNT = 8;
-/** In base32 characters (40 bits). Sites issue 16 or more, with a few exceptions. */
+/** In base32 characters (40 bits). Sites use 16 or more, with a few exceptions. */
 const MIN_SECRET_LENGTH = 8;
 const BASE32_PATTERN = /^[A-Z2-7]+$/;
 /** Hyphens and white space group the characters of a displayed secret, and `=` pads its end. */
