@@ -67,14 +67,15 @@ describe("Android", () => {
     expect(permissions).toContainEqual({ "android:name": name, "tools:node": "remove" });
   });
 
-  test.each(["app.keydue.autofill.KeydueAutofillModule", "app.keydue.privacy.KeyduePrivacyModule"])(
-    "%s is linked",
-    (className) => {
-      const modules = expoProjects.flatMap((project) => project.modules);
+  test.each([
+    "app.keydue.autofill.KeydueAutofillModule",
+    "app.keydue.billing.KeydueBillingModule",
+    "app.keydue.privacy.KeyduePrivacyModule",
+  ])("%s is linked", (className) => {
+    const modules = expoProjects.flatMap((project) => project.modules);
 
-      expect(modules.map((module) => module.classifier)).toContain(className);
-    },
-  );
+    expect(modules.map((module) => module.classifier)).toContain(className);
+  });
 
   test("the screen and HTTP protections start with the process", () => {
     expect(expoProjects.flatMap((project) => project.packages)).toContain(
@@ -86,7 +87,7 @@ describe("Android", () => {
 describe("iOS", () => {
   const { modules } = runAutolinking("resolve", "apple");
 
-  test.each(["KeydueAutofill", "KeyduePrivacy"])("the %s pod is linked", (podName) => {
+  test.each(["KeydueAutofill", "KeydueBilling", "KeyduePrivacy"])("the %s pod is linked", (podName) => {
     expect(modules.flatMap((module) => module.pods).map((pod) => pod.podName)).toContain(podName);
   });
 
