@@ -129,6 +129,20 @@ describe("QuickType suggestions", () => {
     ]);
   });
 
+  test("are shared again after the system emptied them", async () => {
+    const { services, stores, extension } = await createIosVault();
+    await stores.settings.updateSettings({ showQuickTypeSuggestions: true });
+    services.appLifecycle.setVisibility("background");
+    await flushPromises();
+    extension.identities = [];
+
+    services.appLifecycle.setVisibility("active");
+    services.appLifecycle.setVisibility("background");
+    await flushPromises();
+
+    expect(extension.identities).toHaveLength(1);
+  });
+
   test("are removed when the setting is turned off", async () => {
     const { stores, extension } = await createIosVault();
     await stores.settings.updateSettings({ showQuickTypeSuggestions: true });

@@ -105,6 +105,8 @@ export function startSnapshotUpdates(
     vault.addChangeListener(scheduleWrite);
     const unsubscribeFromLifecycle = appLifecycle.subscribe((visibility) => {
       if (visibility !== "active") flushSnapshot();
+      // iOS empties QuickType when the provider is turned off, and ignores identities until it is on again.
+      else if (settings.getState().showQuickTypeSuggestions) writtenLogins = null;
     });
     const unsubscribeFromSettings = settings.subscribe((current, previous) => {
       if (current.showQuickTypeSuggestions === previous.showQuickTypeSuggestions) return;
