@@ -1,5 +1,4 @@
-// Hermes has no Intl.PluralRules, and without it i18next uses English plural forms for every language.
-import "@formatjs/intl-pluralrules/polyfill-force.js";
+import "./pluralRules";
 import { createInstance, type i18n as I18n } from "i18next";
 
 import type { Language } from "@/domain/settings";
