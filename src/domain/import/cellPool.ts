@@ -34,6 +34,19 @@ export class CellPool<Field> {
     return cell.value;
   }
 
+  /** Takes the best-ranked cell of `field` that `isMatch` accepts. */
+  takeCell(
+    field: Field | null,
+    isMatch: (cell: Cell<Field>) => boolean = () => true,
+  ): Cell<Field> | undefined {
+    const cells = this.cellsByField.get(field) ?? [];
+    const cell = cells.find(isMatch);
+    if (!cell) return undefined;
+    cells.splice(cells.indexOf(cell), 1);
+    this.remainingCells.delete(cell);
+    return cell;
+  }
+
   takeAllValues(field: Field): string[] {
     const cells = this.cellsByField.get(field)?.splice(0) ?? [];
     for (const cell of cells) this.remainingCells.delete(cell);

@@ -5,7 +5,7 @@ import { formatJsonValue, parseJsonArray } from "./jsonValue";
 const TRUE_PATTERN =
   /^(?:1|x|y|t|true|yes|on|active|enabled|wahr|ja|aktiv|vrai|oui|si|sim|verdadero|vero|tak|evet)$/;
 const FALSE_PATTERN =
-  /^(?:0|n|f|false|no|off|inactive|disabled|paused|cancell?ed|expired|ended|falsch|nein|inaktiv|gekundigt|faux|non|nao|falso|nee|nej|nie|hayir)$/;
+  /^(?:0|n|f|false|no|off|inactive|not active|unsubscribed|stopped|disabled|paused|cancell?ed|expired|ended|falsch|nein|inaktiv|gekundigt|faux|non|nao|falso|nee|nej|nie|hayir)$/;
 const URL_PATTERN = /^(?:[a-z][a-z\d+.-]*:\/\/\S|(?:(?:[a-z\d-]+\.)+[a-z]{2,}|\d+(?:\.\d+){3})(?:[:/]|$))/i;
 /** What LastPass and Blur write for an entry without a URL. */
 const PLACEHOLDER_URL_PATTERN = /^(?:https?:\/\/(?:sn)?|undefined)$/;

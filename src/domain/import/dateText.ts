@@ -3,6 +3,7 @@ import { isExists } from "date-fns/isExists";
 import { parseCardExpiry } from "../entries/card";
 import { foldText } from "../foldText";
 import { LANGUAGES } from "../settings";
+import type { BillingCycle } from "../subscriptions/subscription";
 
 export type DateOrder = "dayFirst" | "monthFirst";
 
@@ -15,6 +16,8 @@ const SPREADSHEET_EPOCH_MS = Date.UTC(1899, 11, 30);
 const MIN_EPOCH_MS = 1e11;
 const MAX_EPOCH_MS = 1e13;
 const MIN_MONTH_NAME_LENGTH = 3;
+/** As in POSIX, the two-digit years from 69 are 1969 to 1999. */
+const MIN_TWENTIETH_CENTURY_YEAR = 69;
 const TIME_OF_DAY_PATTERN = /[t\s]\d{1,2}:\d{2}.*$/;
 
 let monthNames: { name: string; month: number }[] | undefined;
@@ -51,7 +54,8 @@ function padNumber(value: number): string {
 }
 
 function expandYear(year: number): number {
-  return year < 100 ? 2000 + year : year;
+  if (year >= 100) return year;
+  return year + (year < MIN_TWENTIETH_CENTURY_YEAR ? 2000 : 1900);
 }
 
 function formatIsoDate(year: number, month: number, day: number): string | null {
@@ -85,6 +89,21 @@ export function readDate(text: string): DateReadings {
   }
   if (isYearFirst) return createReadings(first >= 1000 ? formatIsoDate(first, second, third) : null);
   return createReadings(formatIsoDate(third, second, first), formatIsoDate(third, first, second));
+}
+
+/** Returns the first date from `today` that matches "March 22" or, for a monthly `cycle`, "15th". */
+export function findNextOccurrence(text: string, cycle: BillingCycle, today: string): string | null {
+  const dayText = foldText(text.trim());
+  const [day, ...otherNumbers] = listNumbers(dayText);
+  const namedMonth = findNamedMonth(dayText);
+  const isDayOfMonth = cycle === "monthly" && /^\d+(?:st|nd|rd|th|\.)?$/.test(dayText);
+  if (day === undefined || otherNumbers.length > 0 || !(namedMonth || isDayOfMonth)) return null;
+  const months = namedMonth ? [namedMonth] : Array.from({ length: 12 }, (_, index) => index + 1);
+  const currentYear = Number.parseInt(today, 10);
+  const dates = [currentYear, currentYear + 1].flatMap((year) =>
+    months.flatMap((month) => formatIsoDate(year, month, day) ?? []),
+  );
+  return dates.find((date) => date >= today) ?? null;
 }
 
 function isAmbiguousDate({ dayFirst, monthFirst }: DateReadings): boolean {

@@ -7,11 +7,16 @@ import type { EntryRow, ImportRow, SubscriptionRow } from "./importResult";
 
 type EntryValues = EntryRow["values"];
 
+const PORT_PATTERN = /:\d+(?=[/?#]|$)/;
+
 /** Entries can be duplicates only when their keys are equal. Exporters title the same login differently. */
 function getEntryKey({ type, title, username, password, urls, notes, fields }: EntryValues): string {
   if (type !== "login")
     return [type, title, password, notes, ...Object.values(fields).filter(Boolean).sort()].join("\n");
-  return [type, username, password, urls[0] ? getSiteName(urls[0]) : foldText(title)].join("\n");
+  const [url] = urls;
+  // One host can run a different service on each port.
+  const site = url ? getSiteName(url) + (PORT_PATTERN.exec(url)?.[0] ?? "") : foldText(title);
+  return [type, username, password, site].join("\n");
 }
 
 function getSubscriptionKey({ name, amount, currency, cycle }: SubscriptionRow["values"]): string {

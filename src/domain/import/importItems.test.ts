@@ -80,3 +80,19 @@ test("a long folder path keeps its end", async () => {
 
   expect(category.name).toBe("…tructure/Production/Databases");
 });
+
+test("the same credentials on another port of a host are kept", async () => {
+  const entries = [{ ...alderEntry, urls: ["http://192.168.1.10:32400"] }];
+
+  const items = await importItems([CHROME_HEADER, "Birch,http://192.168.1.10:9000,mia,pw,"], { entries });
+
+  expect(items).toMatchObject([{ title: "Birch" }]);
+});
+
+test("a card title that two cards share links neither", async () => {
+  const entries = [buildEntry({ type: "card", title: "Visa" }), buildEntry({ type: "card", title: "Visa" })];
+
+  const items = await importItems(["Name,Price,Linked card", "Alder,5,Visa"], { entries });
+
+  expect(items).toMatchObject([{ paymentCardId: null }]);
+});

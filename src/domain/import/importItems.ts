@@ -20,6 +20,16 @@ export function fillMissingNames(row: ImportRow, names: { title: string; field: 
   return { ...row, values: { ...row.values, title: title || names.title, customFields: namedFields } };
 }
 
+/** A key that several entries share maps to null, so that a link is never guessed. */
+function mapUniqueIds(entries: Entry[], getKey: (entry: Entry) => string): Map<string, string | null> {
+  const ids = new Map<string, string | null>();
+  for (const entry of entries) {
+    const key = getKey(entry);
+    ids.set(key, ids.has(key) ? null : entry.id);
+  }
+  return ids;
+}
+
 /** Returns an item for each of `rows`, preceded by the categories that the vault lacks. */
 export function createImportItems(
   rows: ImportRow[],
@@ -31,10 +41,9 @@ export function createImportItems(
   const categoryIds = new Map(
     vault.categories.map(({ itemKind, name, id }) => [`${itemKind}\n${foldText(name)}`, id]),
   );
-  const entryIds = new Map(vault.entries.map(({ title, username, id }) => [`${title}\n${username}`, id]));
-  const cardIds = new Map(
-    vault.entries.filter(({ type }) => type === "card").map(({ title, id }) => [title, id]),
-  );
+  const entryIds = mapUniqueIds(vault.entries, ({ title, username }) => `${title}\n${username}`);
+  const cards = vault.entries.filter(({ type }) => type === "card");
+  const cardIds = mapUniqueIds(cards, ({ title }) => title);
 
   function getCategoryId({ kind: itemKind, categoryName }: ImportRow): string | null {
     if (!categoryName) return null;

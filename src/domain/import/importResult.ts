@@ -35,6 +35,7 @@ const MALFORMED_REASONS = [
   "invalidAmount",
   "invalidCurrency",
   "invalidCycle",
+  "cycleMismatch",
   "invalidDate",
 ] as const;
 export type SkipReason = (typeof MALFORMED_REASONS)[number] | "deleted" | "notAnEntry" | "total";

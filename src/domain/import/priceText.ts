@@ -33,9 +33,9 @@ const CYCLE_NAMES: Record<BillingCycle, string> = {
     haftalik mingguan 毎週 매주 每周 साप्ताहिक`,
   monthly: `monthly month mo 1month monatlich monat mensual mensuel mensile mensal maandelijks miesiecznie
     manadsvis aylik bulanan 毎月 月額 매월 每月 मासिक`,
-  quarterly: `quarterly quarter 3months vierteljahrlich quartal trimestral trimestriel trimestrale kwartaal
+  quarterly: `quarterly quarter 3month 3months 3monthly vierteljahrlich quartal trimestral trimestriel trimestrale kwartaal
     kwartalnie kvartalsvis ucaylik triwulanan 四半期 분기 每季度 त्रैमासिक`,
-  yearly: `yearly year yr 1year 12months annual annually jahrlich jahr anual annuel annuale jaarlijks rocznie
+  yearly: `yearly year yr 1year 12month 12months annual annually jahrlich jahr anual annuel annuale jaarlijks rocznie
     arsvis yillik tahunan 毎年 年額 매년 每年 वार्षिक`,
 };
 const CYCLES_BY_NAME = new Map(
@@ -44,6 +44,7 @@ const CYCLES_BY_NAME = new Map(
   ),
 );
 
+const CURRENCY_REMARK_PATTERN = /[([](?!VAT|GST|TAX|NET)([A-Z]{3}|kr)\b/;
 const MAX_PRICE_LENGTH = 60;
 const PRICE_PATTERN = /^([^\d(−-]*?)([.,]?\d(?:[\d\s.,'’]*\d)?)(?:[.,]-)?([^\d/]*)(?:\/(.+))?$/;
 
@@ -63,6 +64,7 @@ export function readPrice(text: string): PriceReading | null {
   const priceText = text
     .normalize("NFKC")
     .replace(/([a-z])\./gi, "$1")
+    .replace(/ (?:per|a) /i, "/")
     .trim();
   const [, prefix = "", numberText = "", suffix = "", cycleText = ""] = PRICE_PATTERN.exec(priceText) ?? [];
   const point = parseAmount(numberText, "en");
@@ -83,4 +85,22 @@ export function parseCycle(text: string): BillingCycle | null {
     .replace(/\s/g, "")
     .replace(/^(?:every|per|\/)/, "");
   return CYCLES_BY_NAME.get(name) ?? null;
+}
+
+/** What a label such as "Yearly cost (EUR)" says about the amounts in its column. */
+export interface AmountLabel {
+  /** Empty when the label names no currency. It can name an unsupported one. */
+  currencyText: string;
+  cycle: BillingCycle | null;
+}
+
+export function readAmountLabel(label: string, homeCurrency: CurrencyCode): AmountLabel {
+  const words = label.split(/[\s()[\]/_,]+/);
+  return {
+    currencyText:
+      words.find((word) => parseCurrency(word, homeCurrency)) ??
+      CURRENCY_REMARK_PATTERN.exec(label)?.[1] ??
+      "",
+    cycle: words.map(parseCycle).find(Boolean) ?? null,
+  };
 }

@@ -2,15 +2,22 @@ import { foldText } from "../foldText";
 import { isIsoDate } from "../isoDate";
 import { parseAmount } from "../subscriptions/amount";
 import { type CurrencyCode, getFractionDigitCount } from "../subscriptions/currency";
-import { type BillingCycle, MAX_REMIND_DAYS_BEFORE, type PriceChange } from "../subscriptions/subscription";
+import { MAX_REMIND_DAYS_BEFORE, type PriceChange } from "../subscriptions/subscription";
 import { CellPool } from "./cellPool";
 import { parseBoolean } from "./cellText";
 import type { Cell, SubscriptionField } from "./columns";
 import { isBlank } from "./csvRows";
-import { type DateOrder, parseTimestamp, readDate } from "./dateText";
+import { type DateOrder, findNextOccurrence, parseTimestamp, readDate } from "./dateText";
 import type { RowWarning, SkippedRow, SkipReason, SubscriptionRow } from "./importResult";
 import { isJsonObject, parseJsonArray } from "./jsonValue";
-import { type DecimalSeparator, parseCurrency, parseCycle, type PriceReading, readPrice } from "./priceText";
+import {
+  type AmountLabel,
+  type DecimalSeparator,
+  parseCurrency,
+  parseCycle,
+  type PriceReading,
+  readPrice,
+} from "./priceText";
 
 export const DATE_FIELDS = ["startDate", "nextRenewal", "trialEndDate", "endDate"] as const;
 
@@ -23,9 +30,8 @@ export interface SubscriptionConventions {
   dateOrder: DateOrder;
   /** Null when no amount in the file shows it. */
   decimalSeparator: DecimalSeparator | null;
-  defaultCurrency: CurrencyCode;
-  /** Null when the header implies none. */
-  defaultCycle: BillingCycle | null;
+  homeCurrency: CurrencyCode;
+  amountLabels: Map<string, AmountLabel>;
 }
 
 function isPriceChange(change: unknown): change is PriceChange {
@@ -58,7 +64,7 @@ function chooseAmount({ amounts }: PriceReading, decimalSeparator: DecimalSepara
 export function createSubscriptionRow(
   rowNumber: number,
   cells: Cell<SubscriptionField>[],
-  { today, dateOrder, decimalSeparator, defaultCurrency, defaultCycle }: SubscriptionConventions,
+  { today, dateOrder, decimalSeparator, homeCurrency, amountLabels }: SubscriptionConventions,
 ): SubscriptionRow | SkippedRow {
   const pool = new CellPool(cells.filter((cell) => cell.column.field === "notes" || !isBlank(cell.value)));
   const skipRow = (reason: SkipReason, value: string): SkippedRow => ({
@@ -73,29 +79,45 @@ export function createSubscriptionRow(
   const isTotalRow = TOTAL_NAME_PATTERN.test(foldText(name)) && !pool.hasAnyField(["cycle", ...DATE_FIELDS]);
   if (isTotalRow) return { rowNumber, reason: "total" };
 
-  const amountText = pool.takeValue("amount");
-  if (!amountText) return { rowNumber, reason: "missingAmount" };
+  const rowCycleText = takeCycleText(pool);
+  // A sheet can have a monthly and a yearly cost, of which only one is charged.
+  const chargedCycles = [null, parseCycle(rowCycleText)];
+  const amountCell =
+    pool.takeCell("amount", ({ column }) =>
+      chargedCycles.includes(amountLabels.get(column.label)?.cycle ?? null),
+    ) ?? pool.takeCell("amount");
+  if (!amountCell) return { rowNumber, reason: "missingAmount" };
+  const amountText = amountCell.value;
+  const amountLabel = amountLabels.get(amountCell.column.label);
   const price = readPrice(amountText);
   if (!price) return skipRow("invalidAmount", amountText);
 
-  const currencyText = pool.takeValue("currency") || price.currencyText || defaultCurrency;
-  const currency = parseCurrency(currencyText, defaultCurrency);
+  const labelCurrencyText = amountLabel?.currencyText || homeCurrency;
+  const labelCurrency = parseCurrency(labelCurrencyText, homeCurrency);
+  if (!labelCurrency) return skipRow("invalidCurrency", labelCurrencyText);
+  const currencyText = pool.takeValue("currency") || price.currencyText || labelCurrency;
+  const currency = parseCurrency(currencyText, labelCurrency);
   if (!currency) return skipRow("invalidCurrency", currencyText);
   // Any other text around the digits, as in "#DIV/0!", means that they are not the price.
   if (price.currencyText && !parseCurrency(price.currencyText, currency))
     return skipRow("invalidAmount", amountText);
 
-  const cycleText = pool.takeValue("cycle") || price.cycleText || defaultCycle;
+  const cycleText = rowCycleText || price.cycleText || amountLabel?.cycle;
   const cycle = cycleText ? parseCycle(cycleText) : "monthly";
   if (!cycle) return skipRow("invalidCycle", cycleText ?? "");
+  if (!price.cycleText && amountLabel?.cycle && amountLabel.cycle !== cycle)
+    return skipRow("cycleMismatch", amountCell.column.label);
 
   const takeDate = (field: SubscriptionField): string | null =>
     pool.takeParsedValue(field, (text) => {
       const readings = readDate(text);
       return readings[dateOrder] ?? readings.dayFirst ?? readings.monthFirst;
     });
-  const [startDate, nextRenewal, trialEndDate = null, endDate = null] = DATE_FIELDS.map(takeDate);
-  const invalidDate = DATE_FIELDS.map((field) => pool.peekValue(field)).find(Boolean);
+  const [startDate, renewalDate, trialEndDate = null, endDate = null] = DATE_FIELDS.map(takeDate);
+  const nextRenewal =
+    renewalDate ?? pool.takeParsedValue("nextRenewal", (text) => findNextOccurrence(text, cycle, today));
+  // A text without a digit, such as "N/A", means that there is no date.
+  const invalidDate = DATE_FIELDS.map((field) => pool.peekValue(field)).find((text) => /\d/.test(text));
   if (invalidDate) return skipRow("invalidDate", invalidDate);
 
   const warnings: RowWarning[] = [];
@@ -133,6 +155,14 @@ export function createSubscriptionRow(
     notes: takeNotes(pool),
   };
   return { kind: "subscription", rowNumber, categoryName, warnings, values, links };
+}
+
+/** The cycle can be a count and a unit in two columns, or in a column with any label, such as "Plan". */
+function takeCycleText(pool: CellPool<SubscriptionField>): string {
+  const count = pool.takeCell("cycle", ({ value }) => /^\d+$/.test(value.trim()))?.value.trim() ?? "";
+  const unitCell = pool.takeCell("cycle") ?? pool.takeCell(null, ({ value }) => parseCycle(value) !== null);
+  if (!unitCell) return count;
+  return count === "" || count === "1" ? unitCell.value : `${count} ${unitCell.value}`;
 }
 
 function takeActiveFlag(pool: CellPool<SubscriptionField>): boolean {

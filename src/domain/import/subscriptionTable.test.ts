@@ -157,3 +157,43 @@ test("a file with prices and passwords is read as entries", async () => {
     kind: "entry",
   });
 });
+
+test.each([
+  ["Monthly cost,Annual cost", ",139.00", "139.00", "yearly"],
+  ["Annual cost,Monthly cost", "185.88,15.49", "15.49", "monthly"],
+  ["Billing cycle,Monthly cost,Annual cost", "Yearly,11.58,139.00", "139.00", "yearly"],
+  ["Price,Cycle,Frequency", "90,Month,3", "90", "quarterly"],
+  ["Price,Every,Period", "90,1,Yearly", "90", "yearly"],
+  ["Price,Monthly/Yearly", "95,Yearly", "95", "yearly"],
+  ["Price", "$65 per year", "65", "yearly"],
+  ["Price (€/year)", "89.90", "89.90", "yearly"],
+])("under %s, the cells %s are %s %s", async (labels, cells, amount, cycle) => {
+  expect(await importLines([`Name,${labels}`, `Alder,${cells}`])).toMatchObject([{ amount, cycle }]);
+});
+
+test.each([
+  ["Billing cycle,Monthly cost", "Yearly,11.58", "cycleMismatch", "Monthly cost"],
+  ["Price,Every,Period", "30,2,year", "invalidCycle", "2 year"],
+  ["Cost (NZD)", "$18.49", "invalidCurrency", "NZD"],
+  ["Price,Cycle,Due date", "30,Yearly,15th", "invalidDate", "15th"],
+])("under %s, the cells %s are reported as %s", async (labels, cells, reason, value) => {
+  const { skippedRows } = await parseLines([`Name,${labels}`, `Alder,${cells}`]);
+
+  expect(skippedRows).toEqual([{ rowNumber: 2, reason, value }]);
+});
+
+test.each([
+  ["15th", "2027-01-15"],
+  ["3", "2027-02-03"],
+  ["March 22", "2027-03-22"],
+  ["2-Jan", "2028-01-02"],
+  ["12/25/99", "1999-12-25"],
+])("on January 8, 2027 the due date %s is %s", async (date, nextRenewal) => {
+  expect(await importLines([HEADER, `Alder;5;monthly;${date}`])).toMatchObject([{ nextRenewal }]);
+});
+
+test("a word instead of a date is kept in the notes, with a warning", async () => {
+  expect(await importLines([HEADER, "Alder;5;monthly;N/A"])).toMatchObject([
+    { notes: "Next payment: N/A", warnings: ["assumedRenewal"] },
+  ]);
+});

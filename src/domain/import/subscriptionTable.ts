@@ -14,7 +14,7 @@ import { listExtraValues } from "./csvRows";
 import { type CsvTable, hasLabels } from "./csvTable";
 import { type DateOrder, readDate } from "./dateText";
 import type { RowReader } from "./entryTable";
-import { type DecimalSeparator, parseCurrency, parseCycle } from "./priceText";
+import { type DecimalSeparator, readAmountLabel } from "./priceText";
 import { createSubscriptionRow, DATE_FIELDS, type SubscriptionConventions } from "./subscriptionRow";
 
 /** A date of the file, and the ISO date that it is under each order. */
@@ -96,17 +96,14 @@ export function createSubscriptionReader(
 
   const isOwnExport = hasLabels(table.header, SUBSCRIPTION_CSV_HEADER.map(normalizeLabel));
   const isWallosExport = hasLabels(table.header, WALLOS_LABELS);
-  // A label such as "Yearly cost (EUR)" applies to every row.
-  const amountWords = columns.find(({ field }) => field === "amount")?.label.split(/[\s()_]+/) ?? [];
   const conventions: SubscriptionConventions = {
     today,
     dateOrder,
     decimalSeparator: isOwnExport
       ? "point"
       : inferDecimalSeparator(listDistinctValues(table, columns, ["amount"])),
-    defaultCurrency:
-      amountWords.map((word) => parseCurrency(word, homeCurrency)).find(Boolean) ?? homeCurrency,
-    defaultCycle: amountWords.map(parseCycle).find(Boolean) ?? null,
+    homeCurrency,
+    amountLabels: new Map(columns.map(({ label }) => [label, readAmountLabel(label, homeCurrency)])),
   };
 
   function unescapeCell(value: string): string {

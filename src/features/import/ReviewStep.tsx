@@ -25,7 +25,7 @@ function PreviewRow({ row }: { row: ImportRow }): ReactNode {
       ? { title: row.values.title, subtitle: row.values.username || t(`entries.types.${row.values.type}`) }
       : {
           title: row.values.name,
-          subtitle: formatDate(row.values.nextRenewal),
+          subtitle: `${formatDate(row.values.nextRenewal)} · ${t(`subscriptions.cycles.${row.values.cycle}`)}`,
           value: formatMoney(row.values.amount, row.values.currency, locale),
         };
   return <ListRow isTruncated leading={<LetterTile name={rowProps.title} />} {...rowProps} />;
