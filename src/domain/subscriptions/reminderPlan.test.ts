@@ -178,3 +178,11 @@ describe("in every time zone", () => {
     );
   });
 });
+
+test("tomorrow's renewal that is entered before 09:00 is announced today", () => {
+  const now = Date.parse("2027-05-10T06:00Z");
+
+  expect(planFirstReminder({ createdAt: now, nextRenewal: "2027-05-11" }, now)).toBe(
+    "2027-05-10T09:00:00.000Z",
+  );
+});

@@ -38,14 +38,14 @@ function getReminderDate({ remindDaysBefore }: Subscription, renewalDate: string
   return addCalendarDays(renewalDate, -remindDaysBefore);
 }
 
-/** A renewal that was entered after its reminder time, as a short trial often is, is announced the next day. */
+/** A renewal that was entered after its reminder time, as a short trial often is, is announced at the next one. */
 function findLateReminder(
   subscription: Subscription,
   fromDate: string,
   timeZone: TimeZone,
 ): DatedReminder | null {
   const enteredAt = subscription.rescheduledAt ?? subscription.createdAt;
-  const reminderDate = addCalendarDays(timeZone.getDate(enteredAt), 1);
+  const reminderDate = getFirstReminderDate(enteredAt, timeZone);
   const renewalDate = reminderDate >= fromDate ? findNextRenewal(subscription, reminderDate) : null;
   if (!renewalDate) return null;
   const regularTriggerAt = timeZone.getTimestamp(getReminderDate(subscription, renewalDate), REMINDER_HOUR);

@@ -84,3 +84,9 @@ test.each([
 
   expect(() => createSubscriptionSchema("en").validateSync(form)).toThrow(expectedCode);
 });
+
+test("a new start date keeps a month-end renewal", () => {
+  const changes = getChanges({ startDate: "2026-06-05" }, { nextRenewal: "2027-01-31" });
+
+  expect(changes).toEqual({ startDate: "2026-06-05" });
+});

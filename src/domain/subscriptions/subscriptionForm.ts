@@ -150,8 +150,7 @@ export function getFormChanges(
     !dequal(initialValues[name], values[name]);
   const editedNames = (Object.keys(fields) as (keyof typeof fields)[]).filter(isEdited);
   const changes: Partial<Subscription> = Object.fromEntries(editedNames.map((name) => [name, fields[name]]));
-  if (isEdited("cycle") || isEdited("startDate") || isEdited("isInTrial"))
-    changes.nextRenewal = fields.nextRenewal;
+  if (isEdited("cycle") || isEdited("isInTrial")) changes.nextRenewal = fields.nextRenewal;
   if (values.isInTrial || initialValues.isInTrial) changes.trialEndDate = trialEndDate;
   if (isEdited("active")) changes.cancellationDate = null;
   if (isEdited("nextRenewal") || isEdited("remindDaysBefore")) changes.rescheduledAt = now;
