@@ -5,6 +5,7 @@ import type { Item } from "@/domain/item";
 import { isTrashed } from "@/domain/itemBase";
 import type { Cryptography } from "@/services/cryptography";
 
+import { saveCategoryMerge } from "./categoryMerge";
 import { compareRecords, type ItemRecord } from "./record";
 import { type ProgressListener, readStoredTypes } from "./recordRepository";
 import type { VaultTransaction } from "./vaultTransaction";
@@ -124,7 +125,7 @@ export async function restoreRecords(
     shouldUpload: true,
     onProgress,
   });
-  if (mode === "merge") return;
+  if (mode === "merge") return saveCategoryMerge(transaction, createUuid);
 
   const backupItems = listBackupItems(backup);
   const backupItemIds = new Set(backupItems.map((item) => item.id));

@@ -1,4 +1,4 @@
-import { buildEntry, buildSubscription } from "@tests/support/builders";
+import { buildCategory, buildEntry, buildSubscription } from "@tests/support/builders";
 import {
   createTestVault,
   readVaultContents,
@@ -56,6 +56,15 @@ test("a permanently deleted entry returns once, however often it is restored", a
   await stores.backup.restoreBackup(backup, "merge");
 
   expect(await listPasswords(stores)).toEqual(["original"]);
+});
+
+test("merging leaves one category of each name", async () => {
+  const source = await createTestVault({ items: [buildCategory({ name: "Work" })] });
+  const { stores } = await createTestVault({ items: [buildCategory({ name: "Work" })] });
+
+  await stores.backup.restoreBackup(await createAndOpenBackup(source.stores), "merge");
+
+  expect(stores.vault.getState().categories).toMatchObject([{ name: "Work" }]);
 });
 
 test("merging repairs a damaged row", async () => {

@@ -1,5 +1,6 @@
 import { dequal } from "dequal/lite";
 
+import { saveCategoryMerge } from "@/storage/categoryMerge";
 import {
   countOutboxRows,
   countUploadedRecords,
@@ -8,7 +9,6 @@ import {
 } from "@/storage/outbox";
 import type { VaultTransaction } from "@/storage/vaultTransaction";
 
-import { saveCategoryMerge } from "./categoryMerge";
 import { requireConnection, type SyncContext, updateConnection } from "./connection";
 import { pullRecords } from "./pullRecords";
 import { pushRecords, type PushResult } from "./pushRecords";
@@ -41,7 +41,7 @@ export function createSyncEngine(
   context: SyncContext,
   { onDownloadProgress, onUploadProgress }: SyncEngineOptions,
 ): SyncEngine {
-  const { runTransaction } = context;
+  const { cryptography, runTransaction } = context;
   let hasRepaired = false;
   // True at first, because the app may have stopped between a pull and its merge.
   let shouldMergeCategories = true;
@@ -53,7 +53,8 @@ export function createSyncEngine(
       },
       onProgress: onDownloadProgress,
     });
-    if (shouldMergeCategories) await saveCategoryMerge(context);
+    if (shouldMergeCategories)
+      await runTransaction((transaction) => saveCategoryMerge(transaction, cryptography.createUuid));
     shouldMergeCategories = false;
     await runTransaction((transaction) => updateConnection(transaction, { lastSyncAt: Date.now() }));
     return serverCounts;

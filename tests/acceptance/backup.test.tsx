@@ -72,3 +72,17 @@ test("a weak backup password is refused", async () => {
 
   expect(await screen.findByText(/too easy to guess/)).toBeOnTheScreen();
 });
+
+test.each([
+  ["I've saved the file", "Last backup today"],
+  ["Back", "No backup yet"],
+])("after sharing a backup, %s leaves Settings at %s", async (buttonName, expectedText) => {
+  await renderApp();
+  await submitBackupPassword(PASSWORD);
+  await enterPin();
+  await screen.findByText("Backup created and checked");
+
+  await pressButton(buttonName);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});

@@ -14,7 +14,10 @@ export function BackupReminder({ children }: { children?: ReactNode }): ReactNod
   const navigation = useAppNavigation();
   const { backup, sync, vault } = useStores();
   const { loadedAt, ...backupTimes } = useStore(backup);
-  const lastSyncAt = useStore(sync, (state) => state.lastSyncAt);
+  // While sync is paused, the last run may have been a download only.
+  const lastSyncAt = useStore(sync, (state) =>
+    state.isPaused && state.pendingChangeCount > 0 ? null : state.lastSyncAt,
+  );
   const { entries, subscriptions } = useStore(vault);
   const [dismissReminder] = useAsyncAction(backup.dismissReminder);
 

@@ -53,7 +53,6 @@ export function BackupScreen({ navigation }: ScreenProps<"Backup">): ReactNode {
 
   async function shareFile(file: OutgoingFile): Promise<void> {
     await autoLock.runWithSystemDialog(() => files.shareFile(file));
-    await backup.recordBackup();
     setSharedFile(file);
   }
 
@@ -63,6 +62,11 @@ export function BackupScreen({ navigation }: ScreenProps<"Backup">): ReactNode {
     setProgress(0);
     await shareFile(createOutgoingFile(await backup.createBackup(password, setProgress)));
   }, showFailure);
+  // The share sheet does not report a cancellation, so the user confirms that the file is saved.
+  const [confirmSaved] = useAsyncAction(async () => {
+    await backup.recordBackup();
+    navigation.goBack();
+  });
 
   const frameProps = {
     title: t("backup.create.title"),
@@ -80,7 +84,7 @@ export function BackupScreen({ navigation }: ScreenProps<"Backup">): ReactNode {
           tone="success"
           title={t("backup.create.doneTitle")}
           message={t("backup.create.doneMessage")}
-          action={{ label: t("common.done"), onPress: frameProps.onBack }}
+          action={{ label: t("backup.create.confirmSaved"), onPress: confirmSaved }}
           secondaryAction={{
             label: t("backup.create.shareAgain"),
             onPress: () => shareFileAgain(sharedFile),
