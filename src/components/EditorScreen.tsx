@@ -1,4 +1,4 @@
-import { type NavigationAction, usePreventRemove, useRoute } from "@react-navigation/native";
+import { type NavigationAction, useIsFocused, usePreventRemove, useRoute } from "@react-navigation/native";
 import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { type FieldValues, type UseFormReturn, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -20,9 +20,13 @@ interface EditorScreenProps<Values extends FieldValues> {
   children: ReactNode;
 }
 
-function useEditorDraft<Values extends FieldValues>({ reset, subscribe }: UseFormReturn<Values>): void {
+function useEditorDraft<Values extends FieldValues>(
+  { getValues, reset, subscribe }: UseFormReturn<Values>,
+  isDirty: boolean,
+): void {
   const { editorDrafts } = useStores();
   const { name, params } = useRoute();
+  const isFocused = useIsFocused();
 
   useEffect(() => {
     const route = { name, params } as RouteRequest;
@@ -33,6 +37,13 @@ function useEditorDraft<Values extends FieldValues>({ reset, subscribe }: UseFor
       callback: ({ values }) => editorDrafts.setDraft({ route, values }),
     });
   }, [editorDrafts, name, params, reset, subscribe]);
+  // An editor that opened above this one has replaced or discarded the draft.
+  const restoreDraft = useEffectEvent(() => {
+    if (isDirty) editorDrafts.setDraft({ route: { name, params } as RouteRequest, values: getValues() });
+  });
+  useEffect(() => {
+    if (isFocused) restoreDraft();
+  }, [isFocused]);
   useEffect(() => editorDrafts.discardDraft, [editorDrafts]);
 }
 
@@ -51,7 +62,7 @@ export function EditorScreen<Values extends FieldValues>({
   const [saveStatus, setSaveStatus] = useState<"unsaved" | "failed" | "saved">("unsaved");
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
-  useEditorDraft(form);
+  useEditorDraft(form, isDirty);
   usePreventRemove(isDirty && saveStatus !== "saved", ({ data }) => setBlockedAction(data.action));
 
   const [saveForm, isSaving] = useAsyncAction(

@@ -2,6 +2,7 @@ import RefreshCwIcon from "lucide-react-native/icons/refresh-cw";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
 
 import {
   GENERATOR_MODES,
@@ -11,7 +12,8 @@ import {
 import { useServices, useStores } from "@/hooks/appContext";
 import { useCopySecret } from "@/hooks/useCopySecret";
 import { Button } from "@/ui/Button";
-import { PaddedCard } from "@/ui/Card";
+import { Card, PaddedCard } from "@/ui/Card";
+import { FieldRow } from "@/ui/FieldRow";
 import { IconButton } from "@/ui/IconButton";
 import { SecretText } from "@/ui/SecretText";
 import { SegmentedControl } from "@/ui/SegmentedControl";
@@ -22,7 +24,7 @@ import { PassphraseOptionRows, PasswordOptionRows } from "./GeneratorOptions";
 import { PasswordStrengthMeter } from "./PasswordStrengthMeter";
 
 interface GeneratorSheetProps {
-  /** Called before `onClose`. Without it the sheet only offers Copy. */
+  /** Also called for Copy, so that the password is in the form's draft. Without it the sheet only offers Copy. */
   onUse?: (password: string) => void;
   onClose: () => void;
 }
@@ -32,7 +34,8 @@ export function GeneratorSheet({ onUse, onClose }: GeneratorSheetProps): ReactNo
   const { getRandomBytes } = useServices().cryptography;
   const { generator } = useStores();
   const copySecret = useCopySecret();
-  const [settings, setSettings] = useState(generator.getState);
+  const [settings, setSettings] = useState(generator.getState().settings);
+  const lastCopiedSecret = useStore(generator, (state) => state.lastCopiedSecret);
   const [secret, setSecret] = useState(() => generateSecret(settings, getRandomBytes));
 
   function regenerateSecret(changes?: Partial<GeneratorSettings>): void {
@@ -43,6 +46,8 @@ export function GeneratorSheet({ onUse, onClose }: GeneratorSheetProps): ReactNo
 
   function copyGeneratedSecret(): void {
     generator.saveSettings(settings);
+    generator.saveCopiedSecret(secret);
+    onUse?.(secret);
     copySecret(t(`security.generator.modes.${settings.mode}`), secret);
   }
 
@@ -85,6 +90,16 @@ export function GeneratorSheet({ onUse, onClose }: GeneratorSheetProps): ReactNo
         </View>
         <PasswordStrengthMeter password={secret} />
       </PaddedCard>
+      {lastCopiedSecret !== null && lastCopiedSecret !== secret && (
+        <Card>
+          <FieldRow
+            isSecret
+            label={t("security.generator.lastCopied")}
+            value={lastCopiedSecret}
+            onCopy={() => copySecret(t("entries.fields.password"), lastCopiedSecret)}
+          />
+        </Card>
+      )}
       <SegmentedControl
         label={t("security.generator.mode")}
         options={GENERATOR_MODES.map((mode) => ({

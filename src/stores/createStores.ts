@@ -39,7 +39,7 @@ export function createStores(services: Services): Stores {
     audit: createAuditStore(services, coreStores),
     autofill: createAutofillStore(services, coreStores),
     backup: createBackupStore(services, coreStores),
-    generator: createGeneratorStore(services),
+    generator: createGeneratorStore(services, coreStores),
     rates: createRatesStore(services, coreStores),
     recovery: createRecoveryStore(services, coreStores, sync),
     reminders: createReminderStore(services, coreStores),

@@ -226,6 +226,16 @@ describe("generator", () => {
     expect(screen.getByRole("switch", { name: "Symbols" })).not.toBeChecked();
   });
 
+  test("the last copied password can be copied again", async () => {
+    const copySecret = await openGenerator();
+    await pressButton("Copy");
+    await pressButton("Generate another");
+
+    await pressButton("Copy Last copied");
+
+    expect(copySecret).toHaveBeenNthCalledWith(2, ...copySecret.mock.calls[0]);
+  });
+
   test("the strength meter follows the typed password", async () => {
     await renderVault([]);
     await pressControl("tab", "Security");

@@ -100,7 +100,8 @@ test("generator", async ({ page }) => {
   await clickButton(page, "Close");
   await page.evaluate(() => {
     const { generator } = globalThis.keydue.stores;
-    const settings = generator.getState();
+    const { settings } = generator.getState();
+    generator.saveCopiedSecret("kT7#vQm2-xR9pLw4Nb8z");
     generator.saveSettings({ ...settings, passwordOptions: { ...settings.passwordOptions, length: 64 } });
   });
   await clickButton(page, "Add a login");

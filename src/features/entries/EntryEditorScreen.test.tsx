@@ -307,6 +307,28 @@ describe("drafts", () => {
     expect(await screen.findByLabelText("Username")).toHaveDisplayValue("sam");
   });
 
+  test("a draft survives another editor that opened and closed above it", async () => {
+    const app = await openEditor(login);
+    await fillField("Username", "sam");
+    await act(async () => app.stores.routeRequests.requestRoute({ name: "SubscriptionEditor", params: {} }));
+    await pressButton("Close");
+
+    await unlockVault(await restartApp(app));
+
+    expect(await screen.findByLabelText("Username")).toHaveDisplayValue("sam");
+  });
+
+  test("a generated password that was only copied is in the draft", async () => {
+    const app = await openEditor(login, { shouldOpenGenerator: true });
+    await pressButton("Copy");
+    const copiedPassword = await app.services.clipboard.readText();
+
+    const restartedApp = await restartApp(app);
+    await unlockVault(restartedApp);
+
+    expect((await saveEntry(restartedApp)).password).toBe(copiedPassword);
+  });
+
   test("discarded changes do not return after a lock", async () => {
     const app = await openNewEntry("Login");
     await setVisibility(app, "inactive");
