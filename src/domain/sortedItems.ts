@@ -10,10 +10,9 @@ function getSortKey(item: Item): string {
 }
 
 function sortItemsByName<Element extends Item>(items: Element[]): Element[] {
-  return items
-    .map((item) => ({ item, sortKey: getSortKey(item) }))
-    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
-    .map(({ item }) => item);
+  const itemsBySortKey = new Map(items.map((item) => [getSortKey(item), item]));
+  // Without a comparator, the engine compares the strings natively.
+  return [...itemsBySortKey.keys()].sort().map((sortKey) => itemsBySortKey.get(sortKey) as Element);
 }
 
 function findSortedIndex(sortedItems: Item[], item: Item): number {

@@ -9,6 +9,7 @@ import {
   type VaultRecord,
 } from "./record";
 
+const READ_BATCH_SIZE = 1000;
 const WRITE_BATCH_SIZE = 250;
 /** Binds a list of any length as one JSON parameter. */
 const IN_JSON_LIST = "IN (SELECT value FROM json_each(?))";
@@ -52,12 +53,25 @@ async function readNewestReadableVersions(
   );
 }
 
+/** Reads in batches, so that the envelopes of a large vault are never all in memory. */
+async function decryptCurrentRows(sql: SqlConnection, cipher: RecordCipher): Promise<DecryptedRows> {
+  const result: DecryptedRows = { records: [], damagedRecordIds: [] };
+  let rows: (RecordRow & { rowid: number })[] = [];
+  do {
+    rows = await sql.getAllAsync(
+      "SELECT rowid, id, envelope FROM records WHERE is_current = 1 AND rowid > ? ORDER BY rowid LIMIT ?",
+      [rows.at(-1)?.rowid ?? 0, READ_BATCH_SIZE],
+    );
+    const { records, damagedRecordIds } = decryptRows(cipher, rows);
+    result.records.push(...records);
+    result.damagedRecordIds.push(...damagedRecordIds);
+  } while (rows.length === READ_BATCH_SIZE);
+  return result;
+}
+
 /** An item whose current row is damaged is represented by its newest readable version, if it has one. */
 export async function readCurrentRecords(sql: SqlConnection, cipher: RecordCipher): Promise<DecryptedRows> {
-  const { records, damagedRecordIds } = decryptRows(
-    cipher,
-    await sql.getAllAsync("SELECT id, envelope FROM records WHERE is_current = 1", []),
-  );
+  const { records, damagedRecordIds } = await decryptCurrentRows(sql, cipher);
   const earlierVersions = await readNewestReadableVersions(sql, cipher, damagedRecordIds);
   // Current rows come last, so that they replace an earlier version of the same item.
   return { records: earlierVersions.concat(records), damagedRecordIds };
