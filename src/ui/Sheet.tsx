@@ -60,7 +60,7 @@ export function Sheet({ title, onClose, children, footer, isFullHeight }: SheetP
             ]}
           >
             <View style={styles.header}>
-              <Text role="heading" variant="section" numberOfLines={3} style={styles.title}>
+              <Text role="heading" variant="section" numberOfLines={4} style={styles.title}>
                 {title}
               </Text>
               <IconButton icon={XIcon} label={t("common.close")} onPress={onClose} />

@@ -98,7 +98,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     alignItems: "center",
     justifyContent: "center",
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: 2,
     borderRadius: RADIUS.pill,
   },
 });

@@ -24,7 +24,8 @@ test("backup and restore", async ({ page }) => {
   const buffer = readFileSync(await (await download).path());
   await captureScreen(page, "backup-created");
 
-  await clickButton(page, "Done");
+  await clickButton(page, "I've saved the file");
+  await expect(page.getByText("Backup created and checked")).toBeHidden();
   await openRoute(page, "RestoreBackup");
   await captureScreen(page, "restore-empty");
 

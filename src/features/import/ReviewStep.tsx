@@ -10,6 +10,7 @@ import { Card } from "@/ui/Card";
 import { ListRow } from "@/ui/ListRow";
 import { ListScreenLayout } from "@/ui/ListScreenLayout";
 import { LetterTile } from "@/ui/Tile";
+import { useIsNarrowLayout } from "@/ui/useIsNarrowLayout";
 
 import { OverLimitBanner } from "./OverLimitBanner";
 import { PreviewCounts } from "./PreviewCounts";
@@ -20,6 +21,7 @@ function PreviewRow({ row }: { row: ImportRow }): ReactNode {
   const { t } = useTranslation();
   const locale = useFormatLocale();
   const { formatDate } = useDateFormat();
+  const isNarrow = useIsNarrowLayout();
   const rowProps =
     row.kind === "entry"
       ? { title: row.values.title, subtitle: row.values.username || t(`entries.types.${row.values.type}`) }
@@ -27,6 +29,7 @@ function PreviewRow({ row }: { row: ImportRow }): ReactNode {
           title: row.values.name,
           subtitle: `${formatDate(row.values.nextRenewal)} · ${t(`subscriptions.cycles.${row.values.cycle}`)}`,
           value: formatMoney(row.values.amount, row.values.currency, locale),
+          isTruncated: !isNarrow,
         };
   return <ListRow isTruncated leading={<LetterTile name={rowProps.title} />} {...rowProps} />;
 }

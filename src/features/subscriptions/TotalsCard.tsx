@@ -30,7 +30,7 @@ function LegendRow({ slice: { name, color, share, amountText } }: { slice: Label
     <View accessible aria-label={`${name}, ${percentText}, ${amountText}`} style={styles.legendRow}>
       <View style={styles.legendName}>
         <ColorDot color={color} />
-        <Text numberOfLines={1} style={styles.shrinking}>
+        <Text numberOfLines={2} style={styles.shrinking}>
           {name}
         </Text>
         <Text variant="secondary">{percentText}</Text>
