@@ -28,14 +28,14 @@ export function useTabBarInset(): number {
 /** Fades the scrolling content into the page, so that no text shows below or beside the tab bar. */
 function ContentFade(): ReactNode {
   const { colors } = useTheme();
-  const height = useTabBarInset() + SPACING.md;
+  const height = useTabBarInset();
   return (
     <View aria-hidden style={styles.fade}>
       <Svg width="100%" height={height}>
         <Defs>
           <LinearGradient id="contentFade" x1={0} y1={0} x2={0} y2={1}>
             <Stop offset={0} stopColor={colors.page} stopOpacity={0} />
-            <Stop offset={0.4} stopColor={colors.page} />
+            <Stop offset={0.3} stopColor={colors.page} />
           </LinearGradient>
         </Defs>
         <Rect width="100%" height={height} fill="url(#contentFade)" />
