@@ -93,5 +93,6 @@ export function searchEntries(entries: Entry[], query: string): Entry[] {
     const rank = rankEntry(indexedEntry, words);
     if (rank !== null) entriesByRank[rank]?.push(indexedEntry.entry);
   });
-  return entriesByRank.flat();
+  // `flat` would load every entry to test whether it is an array.
+  return ([] as Entry[]).concat(...entriesByRank);
 }
