@@ -25,11 +25,20 @@ export function createTimeZone(name: string): TimeZone {
     hour12: false,
   });
 
-  function getUtcOffsetMs(timestamp: number): number {
+  function calculateUtcOffsetMs(timestamp: number): number {
     const numbers = dateTimeFormat.format(timestamp).match(/\d+/g)?.map(Number) ?? [];
     const [month = 1, day = 1, year = 0, hour = 0, minute = 0] = numbers;
     // Some engines print midnight as 24.
     return Date.UTC(year, month - 1, day, hour % 24, minute) - (timestamp - (timestamp % MINUTE_MS));
+  }
+
+  // Many reminders share a date, and on Hermes each `format` is a call into the platform's ICU.
+  const offsetsByTimestamp = new Map<number, number>();
+
+  function getUtcOffsetMs(timestamp: number): number {
+    const offsetMs = offsetsByTimestamp.get(timestamp) ?? calculateUtcOffsetMs(timestamp);
+    offsetsByTimestamp.set(timestamp, offsetMs);
+    return offsetMs;
   }
 
   return {
