@@ -44,7 +44,9 @@ const CYCLES_BY_NAME = new Map(
   ),
 );
 
-const CURRENCY_REMARK_PATTERN = /[([](?!VAT|GST|TAX|NET)([A-Z]{3}|kr)\b/;
+/** Common currencies that Keydue lacks. In a label, one of them must not pass for the home currency. */
+const UNSUPPORTED_CURRENCY_PATTERN =
+  /^(?:AED|ARS|BDT|BGN|CLP|COP|CZK|EGP|HUF|ILS|ISK|KES|MYR|NGN|NZD|PEN|PHP|PKR|RON|RUB|SAR|THB|TWD|UAH|VND|ZAR|kr|Kč|[₽₴₪₱₫₦฿])$/i;
 const MAX_PRICE_LENGTH = 60;
 const PRICE_PATTERN = /^([^\d(−-]*?)([.,]?\d(?:[\d\s.,'’]*\d)?)(?:[.,]-)?([^\d/]*)(?:\/(.+))?$/;
 
@@ -96,11 +98,11 @@ export interface AmountLabel {
 
 export function readAmountLabel(label: string, homeCurrency: CurrencyCode): AmountLabel {
   const words = label.split(/[\s()[\]/_,]+/);
+  const [cycle = null, ...otherCycles] = new Set(words.map(parseCycle).filter(Boolean));
   return {
     currencyText:
-      words.find((word) => parseCurrency(word, homeCurrency)) ??
-      CURRENCY_REMARK_PATTERN.exec(label)?.[1] ??
+      words.find((word) => parseCurrency(word, homeCurrency) ?? UNSUPPORTED_CURRENCY_PATTERN.test(word)) ??
       "",
-    cycle: words.map(parseCycle).find(Boolean) ?? null,
+    cycle: otherCycles.length === 0 ? cycle : null,
   };
 }

@@ -102,22 +102,26 @@ export function createSubscriptionRow(
   if (price.currencyText && !parseCurrency(price.currencyText, currency))
     return skipRow("invalidAmount", amountText);
 
-  const cycleText = rowCycleText || price.cycleText || amountLabel?.cycle;
+  const cycleText = rowCycleText || price.cycleText || amountLabel?.cycle || takeUnlabeledCycleText(pool);
   const cycle = cycleText ? parseCycle(cycleText) : "monthly";
-  if (!cycle) return skipRow("invalidCycle", cycleText ?? "");
+  if (!cycle) return skipRow("invalidCycle", cycleText);
   if (!price.cycleText && amountLabel?.cycle && amountLabel.cycle !== cycle)
     return skipRow("cycleMismatch", amountCell.column.label);
 
+  function parseDate(text: string): string | null {
+    const readings = readDate(text);
+    return readings[dateOrder] ?? readings.dayFirst ?? readings.monthFirst;
+  }
   const takeDate = (field: SubscriptionField): string | null =>
-    pool.takeParsedValue(field, (text) => {
-      const readings = readDate(text);
-      return readings[dateOrder] ?? readings.dayFirst ?? readings.monthFirst;
-    });
+    parseDate(pool.takeCell(field, ({ value }) => parseDate(value) !== null)?.value ?? "");
   const [startDate, renewalDate, trialEndDate = null, endDate = null] = DATE_FIELDS.map(takeDate);
   const nextRenewal =
     renewalDate ?? pool.takeParsedValue("nextRenewal", (text) => findNextOccurrence(text, cycle, today));
   // A text without a digit, such as "N/A", means that there is no date.
-  const invalidDate = DATE_FIELDS.map((field) => pool.peekValue(field)).find((text) => /\d/.test(text));
+  const dates = { startDate, nextRenewal, trialEndDate, endDate };
+  const invalidDate = DATE_FIELDS.filter((field) => !dates[field])
+    .map((field) => pool.peekValue(field))
+    .find((text) => /\d/.test(text));
   if (invalidDate) return skipRow("invalidDate", invalidDate);
 
   const warnings: RowWarning[] = [];
@@ -157,12 +161,17 @@ export function createSubscriptionRow(
   return { kind: "subscription", rowNumber, categoryName, warnings, values, links };
 }
 
-/** The cycle can be a count and a unit in two columns, or in a column with any label, such as "Plan". */
+/** The cycle can be a count and a unit in two columns. */
 function takeCycleText(pool: CellPool<SubscriptionField>): string {
   const count = pool.takeCell("cycle", ({ value }) => /^\d+$/.test(value.trim()))?.value.trim() ?? "";
-  const unitCell = pool.takeCell("cycle") ?? pool.takeCell(null, ({ value }) => parseCycle(value) !== null);
+  const unitCell = pool.takeCell("cycle");
   if (!unitCell) return count;
   return count === "" || count === "1" ? unitCell.value : `${count} ${unitCell.value}`;
+}
+
+/** Finds a word such as "Annual" under any label, such as "Plan". A duration can be a trial's or a contract's. */
+function takeUnlabeledCycleText(pool: CellPool<SubscriptionField>): string {
+  return pool.takeCell(null, ({ value }) => !/\d/.test(value) && parseCycle(value) !== null)?.value ?? "";
 }
 
 function takeActiveFlag(pool: CellPool<SubscriptionField>): boolean {

@@ -166,6 +166,11 @@ test.each([
   ["Price,Every,Period", "90,1,Yearly", "90", "yearly"],
   ["Price,Monthly/Yearly", "95,Yearly", "95", "yearly"],
   ["Price", "$65 per year", "65", "yearly"],
+  ["Price,Free trial", "$69.99/year,1 week", "69.99", "yearly"],
+  ["Monthly cost,Contract length", "40,12 months", "40", "monthly"],
+  ["PRICE (PER MONTH)", "5", "5", "monthly"],
+  ["Prix (TTC),Cycle", "5 €,annuel", "5", "yearly"],
+  ["Cost (monthly/yearly),Cycle", "95,Yearly", "95", "yearly"],
   ["Price (€/year)", "89.90", "89.90", "yearly"],
 ])("under %s, the cells %s are %s %s", async (labels, cells, amount, cycle) => {
   expect(await importLines([`Name,${labels}`, `Alder,${cells}`])).toMatchObject([{ amount, cycle }]);
@@ -195,5 +200,14 @@ test.each([
 test("a word instead of a date is kept in the notes, with a warning", async () => {
   expect(await importLines([HEADER, "Alder;5;monthly;N/A"])).toMatchObject([
     { notes: "Next payment: N/A", warnings: ["assumedRenewal"] },
+  ]);
+});
+
+test.each([
+  ["Renewal,Date", "Auto"],
+  ["Renewal,Next payment", "1 year"],
+])("under %s, the date is read instead of %s", async (labels, cell) => {
+  expect(await importLines([`Name,Price,${labels}`, `Alder,5,${cell},2027-02-01`])).toMatchObject([
+    { nextRenewal: "2027-02-01" },
   ]);
 });
