@@ -6,9 +6,10 @@ import { createSubscriptionSchema } from "./subscriptionSchema";
 const TODAY = "2027-02-20";
 const NOW = Date.parse("2027-02-20T12:00Z");
 
-function getChanges(editedValues, storedValues = {}) {
-  const initialValues = getFormValues(buildSubscription(storedValues), TODAY, "de");
-  return getFormChanges({ ...initialValues, ...editedValues, initialValues }, "de", NOW);
+function getChanges(editedValues, storedValues = {}, today = TODAY) {
+  const subscription = buildSubscription(storedValues);
+  const initialValues = getFormValues(subscription, today, "de");
+  return getFormChanges(subscription, { ...initialValues, ...editedValues, initialValues }, "de", NOW);
 }
 
 test("a renewal that has advanced is not an edit", () => {
@@ -89,4 +90,12 @@ test("a new start date keeps a month-end renewal", () => {
   const changes = getChanges({ startDate: "2026-06-05" }, { nextRenewal: "2027-01-31" });
 
   expect(changes).toEqual({ startDate: "2026-06-05" });
+});
+
+test("replacing a start date that was the anchor keeps the renewal that the form shows", () => {
+  const storedValues = { startDate: "2027-01-31", nextRenewal: "2027-02-28" };
+
+  const changes = getChanges({ startDate: "2026-06-05" }, storedValues, "2027-05-10");
+
+  expect(changes).toEqual({ startDate: "2026-06-05", nextRenewal: "2027-05-31" });
 });

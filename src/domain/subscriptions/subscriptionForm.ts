@@ -141,6 +141,7 @@ export function createSubscriptionFromForm(
  * that sync brought in while the form was open survives.
  */
 export function getFormChanges(
+  subscription: Subscription,
   { initialValues, ...values }: SubscriptionForm,
   locale: string,
   now: number,
@@ -150,7 +151,11 @@ export function getFormChanges(
     !dequal(initialValues[name], values[name]);
   const editedNames = (Object.keys(fields) as (keyof typeof fields)[]).filter(isEdited);
   const changes: Partial<Subscription> = Object.fromEntries(editedNames.map((name) => [name, fields[name]]));
-  if (isEdited("cycle") || isEdited("isInTrial")) changes.nextRenewal = fields.nextRenewal;
+  // The start date can be the anchor, and a new one must not move the renewal that the form shows.
+  const isRenewalMoved =
+    isEdited("startDate") &&
+    findNextRenewal({ ...subscription, ...changes }, fields.nextRenewal) !== fields.nextRenewal;
+  if (isEdited("cycle") || isEdited("isInTrial") || isRenewalMoved) changes.nextRenewal = fields.nextRenewal;
   if (values.isInTrial || initialValues.isInTrial) changes.trialEndDate = trialEndDate;
   if (isEdited("active")) changes.cancellationDate = null;
   if (isEdited("nextRenewal") || isEdited("remindDaysBefore")) changes.rescheduledAt = now;

@@ -90,7 +90,7 @@ export function SubscriptionEditorScreen({ route }: ScreenProps<"SubscriptionEdi
   /** If another phone deleted the subscription meanwhile, saving restores it or adds it again. */
   async function saveValues(values: SubscriptionForm): Promise<void> {
     if (subscription) {
-      const changes = getFormChanges(values, locale, Date.now());
+      const changes = getFormChanges(subscription, values, locale, Date.now());
       await vault.updateItems([subscription.id], { ...changes, deletedAt: null });
       return;
     }
