@@ -78,7 +78,7 @@ export function BackupScreen({ navigation }: ScreenProps<"Backup">): ReactNode {
 
   if (sharedFile) {
     return (
-      <ScreenLayout {...frameProps}>
+      <ScreenLayout title={frameProps.title} onBack={frameProps.onBack}>
         <EmptyState
           icon={CircleCheckIcon}
           tone="success"
