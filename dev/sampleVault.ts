@@ -60,7 +60,7 @@ export function createSampleItems(createUuid: () => string): Item[] {
   const workId = addCategory("Work", "entry");
   const financeId = addCategory("Finance", "entry");
 
-  addLogin("GitHub", "github.com", "kT7#vQm2-xR9pLw4Nb8z", {
+  addLogin("GitHub", "github.com", "wF3#hZc8-jD5nYs2Gq6u", {
     favorite: true,
     categoryId: workId,
     totpSecret: "JBSWY3DPEHPK3PXP",

@@ -7,6 +7,6 @@ test.each(["000000", "1111111", "121212", "123123", "123456", "654321", "1234567
   },
 );
 
-test.each(["482913", "123457", "73920184"])("%s is not predictable", (pin) => {
+test.each(["750264", "123457", "73920184"])("%s is not predictable", (pin) => {
   expect(isPredictablePin(pin)).toBe(false);
 });

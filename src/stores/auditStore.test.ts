@@ -6,7 +6,7 @@ import { ZxcvbnFactory } from "@zxcvbn-ts/core";
 
 import { readAuditCache } from "./auditCache";
 
-const STRONG_PASSWORD = "kT7#vQm2-xR9pLw4Nb8z";
+const STRONG_PASSWORD = "wF3#hZc8-jD5nYs2Gq6u";
 
 afterEach(() => jest.restoreAllMocks());
 

@@ -60,7 +60,7 @@ test("a PIN of five digits cannot be submitted", async () => {
 test("the keypad ignores a thirteenth digit", async () => {
   await renderPinStep();
 
-  await pressDigits("4829134829137");
+  await pressDigits("7502647502647");
 
   expect(screen.getByLabelText("12 digits entered")).toBeVisible();
 });
@@ -68,7 +68,7 @@ test("the keypad ignores a thirteenth digit", async () => {
 test("a different second PIN restarts the step", async () => {
   await renderPinStep();
 
-  await enterPin("482913");
+  await enterPin("750264");
   await enterPin("482914");
 
   expect(screen.getByText("The PINs didn't match. Start again.")).toBeVisible();

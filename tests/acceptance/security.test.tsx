@@ -9,7 +9,7 @@ import { breachRanges } from "@/adapters/breachRanges";
 
 import { createRangeBody } from "../../dev/fakeBreachRanges";
 
-const STRONG_PASSWORD = "kT7#vQm2-xR9pLw4Nb8z";
+const STRONG_PASSWORD = "wF3#hZc8-jD5nYs2Gq6u";
 
 const requestUrls: string[] = [];
 const server = setupServer(

@@ -119,7 +119,7 @@ test("long content", async ({ page }) => {
   const entry = buildEntry({
     title: "Municipal water and electricity customer portal for the holiday apartment",
     username: "alexandra.morgan-fitzgerald+utilities@accounts.example.com",
-    password: "kT7#vQm2-xR9pLw4Nb8z".repeat(4),
+    password: "wF3#hZc8-jD5nYs2Gq6u".repeat(4),
     urls: [
       `https://portal.example.com/login?next=${"a1b2c3d4".repeat(12)}`,
       "android://QUJDRA==@com.example.portal/",

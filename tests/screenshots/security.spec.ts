@@ -24,7 +24,7 @@ test("security tab without findings", async ({ page }) => {
   await openTab(page, "Security");
   await captureScreen(page, "security-empty");
 
-  const entry = buildEntry({ password: "kT7#vQm2-xR9pLw4Nb8z" });
+  const entry = buildEntry({ password: "wF3#hZc8-jD5nYs2Gq6u" });
   await page.evaluate((item) => globalThis.keydue.stores.vault.saveItems([item]), entry);
   await clickButton(page, "Check all for breaches");
   await captureScreen(page, "security-clean");
@@ -36,7 +36,7 @@ test("security tab without findings", async ({ page }) => {
 test("an entry that cannot be checked and has an unsupported code", async ({ page }) => {
   const entry = buildEntry({
     title: "Forum",
-    password: "kT7#vQm2-xR9pLw4Nb8z",
+    password: "wF3#hZc8-jD5nYs2Gq6u",
     totpSecret: "GEZDGNBVGY3TQOJQ",
     totpDigits: 9,
   });
@@ -101,7 +101,7 @@ test("generator", async ({ page }) => {
   await page.evaluate(() => {
     const { generator } = globalThis.keydue.stores;
     const { settings } = generator.getState();
-    generator.saveCopiedSecret("kT7#vQm2-xR9pLw4Nb8z");
+    generator.saveCopiedSecret("wF3#hZc8-jD5nYs2Gq6u");
     generator.saveSettings({ ...settings, passwordOptions: { ...settings.passwordOptions, length: 64 } });
   });
   await clickButton(page, "Add a login");
