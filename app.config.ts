@@ -86,7 +86,14 @@ const config: ExpoConfig = {
     "./plugins/withoutPushEntitlement",
     "./plugins/withoutUnusedPermissions",
     "@bacons/apple-targets",
-    ["expo-build-properties", { android: { minSdkVersion: 28, usesCleartextTraffic: false } }],
+    [
+      "expo-build-properties",
+      {
+        android: { minSdkVersion: 28, usesCleartextTraffic: false },
+        // Without the scene life cycle, an app that is built with the iOS 27 SDK terminates at launch.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     ["expo-camera", { microphonePermission: false, recordAudioAndroid: false }],
     // On Android this option would drop the resources in `values-in`, which Indonesian needs.
     ["expo-localization", { supportedLocales: { ios: LANGUAGES } }],

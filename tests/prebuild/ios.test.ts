@@ -51,6 +51,10 @@ describe("permissions", () => {
   });
 });
 
+test("the app uses the scene life cycle, with one scene", () => {
+  expect(infoPlist.UIApplicationSceneManifest).toMatchObject({ UIApplicationSupportsMultipleScenes: false });
+});
+
 test("the app declares its 15 languages", () => {
   expect(infoPlist.CFBundleLocalizations.join(" ")).toBe(
     "en es fr de it pt-BR nl pl sv tr ja ko zh-Hans hi id",
