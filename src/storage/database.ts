@@ -3,6 +3,8 @@ import type { SqlConnection } from "@/services/sqlConnection";
 import { applyMigrations } from "./migrations";
 import { createTaskQueue } from "./taskQueue";
 
+const MAPPED_BYTE_COUNT = 256 * 1024 * 1024;
+
 export interface Database {
   /**
    * Runs `work` in a transaction, after all earlier ones. `onCommit` runs before the next one starts.
@@ -42,6 +44,8 @@ export function createDatabase(openSqlConnection: () => Promise<SqlConnection>):
     await sql.execAsync(
       "PRAGMA secure_delete = ON; PRAGMA journal_mode = TRUNCATE; PRAGMA synchronous = FULL;",
     );
+    // History spreads the current rows over many pages, and each would otherwise cost unlock a system call.
+    await sql.execAsync(`PRAGMA mmap_size = ${MAPPED_BYTE_COUNT}`);
     await commitOrRollBack(sql, applyMigrations);
     return sql;
   }
