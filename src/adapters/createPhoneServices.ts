@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getLocales } from "expo-localization";
+import { fetch as fetchWithXhr } from "whatwg-fetch";
 
 import type { Services } from "@/services";
 
@@ -10,7 +11,7 @@ import { appLifecycle } from "./appLifecycle";
 import { autofill } from "./autofill";
 import { billing } from "./billing";
 import { biometrics } from "./biometrics";
-import { breachRanges } from "./breachRanges";
+import { createBreachRanges } from "./breachRanges";
 import { clipboard } from "./clipboard";
 import { DatePicker } from "./DatePicker";
 import { files } from "./files";
@@ -36,7 +37,8 @@ export function createPhoneServices(apiUrl: string | null): Services {
     autofill,
     billing,
     biometrics,
-    breachRanges,
+    // On Android, expo/fetch resolves with a partial body when the connection drops. XMLHttpRequest fails.
+    breachRanges: createBreachRanges(fetchWithXhr),
     clipboard,
     cryptography: phoneCryptography,
     files,

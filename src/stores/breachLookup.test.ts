@@ -1,9 +1,8 @@
+import { breachRanges } from "@tests/support/breachRanges";
 import { buildEntry } from "@tests/support/builders";
 import { advanceClock, createTestVault, TEST_PIN } from "@tests/support/testVault";
 import { delay, http, HttpResponse } from "msw";
 import { setupServer } from "msw/node";
-
-import { breachRanges } from "@/adapters/breachRanges";
 
 import { createRangeBody } from "../../dev/fakeBreachRanges";
 
@@ -111,10 +110,8 @@ describe("with the real adapter", () => {
       start: (controller) => controller.enqueue(new TextEncoder().encode(receivedRows)),
       pull: (controller) => controller.error(new Error("connection reset")),
     });
-    // On Android, expo/fetch's text() resolves with the bytes that arrived before the error.
-    const response = { status: 200, body, text: async () => receivedRows };
     const { audit } = await createVault(["password"]);
-    jest.spyOn(globalThis, "fetch").mockResolvedValue(response as Response);
+    jest.spyOn(globalThis, "fetch").mockResolvedValue(new Response(body));
 
     await audit.checkAllPasswords();
 

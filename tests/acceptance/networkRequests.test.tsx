@@ -1,4 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { breachRanges } from "@tests/support/breachRanges";
 import { enterNewPin, enterPin } from "@tests/support/enterPin";
 import { CHROME_HEADER, encodeLines } from "@tests/support/importFiles";
 import { fillField, pressButton, pressControl, renderFreshApp, restartApp } from "@tests/support/renderApp";
@@ -8,7 +9,6 @@ import { setupServer } from "msw/node";
 
 import { ads } from "@/adapters/ads";
 import { createAnalytics } from "@/adapters/analytics";
-import { breachRanges } from "@/adapters/breachRanges";
 import { liveUpdates } from "@/adapters/liveUpdates";
 import { siteIcons } from "@/adapters/siteIcons";
 

@@ -1,11 +1,10 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { breachRanges } from "@tests/support/breachRanges";
 import { buildEntry, buildSubscription } from "@tests/support/builders";
 import { fillField, pressButton, pressControl, renderApp } from "@tests/support/renderApp";
 import { delay, http, HttpResponse } from "msw";
 import { setupServer } from "msw/node";
 import { Linking } from "react-native";
-
-import { breachRanges } from "@/adapters/breachRanges";
 
 import { createRangeBody } from "../../dev/fakeBreachRanges";
 
