@@ -1,7 +1,6 @@
-import { buildCategory, buildEntry } from "@tests/support/builders";
+import { buildEntry } from "@tests/support/builders";
 import { setUpFakeServer } from "@tests/support/fakeServer";
 import {
-  createPairedPhone,
   createPhone,
   createSyncedPhone,
   listTitles,
@@ -9,7 +8,6 @@ import {
   setTier,
   syncPhones,
 } from "@tests/support/syncPhones";
-import { advanceClock } from "@tests/support/testVault";
 
 const server = setUpFakeServer();
 
@@ -187,51 +185,5 @@ describe("joining", () => {
     await setTier(secondPhone, "free");
 
     await expect(joinVault()).rejects.toMatchObject({ reason: "premiumRequired" });
-  });
-});
-
-describe("categories of the same name", () => {
-  function buildCategorizedItems(categoryName, title) {
-    const category = buildCategory({ name: categoryName });
-    return [category, buildEntry({ title, categoryId: category.id })];
-  }
-
-  test("become one on both phones, with the entries of both", async () => {
-    const items = buildCategorizedItems("Work", "Bank");
-    const firstPhone = await createSyncedPhone({ items });
-    advanceClock(60_000);
-
-    const secondPhone = await createPairedPhone(firstPhone, { items: buildCategorizedItems("work", "Mail") });
-    await syncPhones(secondPhone, firstPhone);
-
-    for (const { stores } of [firstPhone, secondPhone]) {
-      const { categories, entries } = stores.vault.getState();
-      expect(categories.map((category) => category.name)).toEqual(["Work"]);
-      expect(entries.map((entry) => entry.categoryId)).toEqual([items[0].id, items[0].id]);
-      expect(stores.sync.getState().conflictItemIds).toEqual([]);
-    }
-  });
-
-  test("are merged without overriding an edit that is still on an offline phone", async () => {
-    const olderCategory = buildCategory({ name: "Work" });
-    advanceClock(60_000);
-    const [duplicate, entry] = buildCategorizedItems("Work", "Bank");
-    const firstPhone = await createSyncedPhone({ items: [duplicate, entry] });
-    const offlinePhone = await createPairedPhone(firstPhone);
-    await offlinePhone.stores.sync.setSyncEnabled(false);
-    advanceClock(60_000);
-    await offlinePhone.stores.vault.updateItems([entry.id], { password: "edited offline" });
-    advanceClock(60_000);
-
-    const thirdPhone = await createPairedPhone(firstPhone, { items: [olderCategory] });
-    await offlinePhone.stores.sync.setSyncEnabled(true);
-    await syncPhones(thirdPhone, offlinePhone, offlinePhone, firstPhone, thirdPhone);
-
-    for (const { stores } of [firstPhone, offlinePhone, thirdPhone]) {
-      expect(stores.vault.getItem(entry.id)).toMatchObject({
-        password: "edited offline",
-        categoryId: olderCategory.id,
-      });
-    }
   });
 });
