@@ -6,7 +6,8 @@ const MAX_INCREMENTAL_CHANGE_COUNT = 100;
 
 // Intl.Collator is avoided: on Hermes each comparison is a call into the platform's ICU.
 function getSortKey(item: Item): string {
-  return `${foldText(getItemName(item))}\0${item.id}`;
+  // A template literal would give a rope, which is slower to hash and compare than a flat string.
+  return [foldText(getItemName(item)), item.id].join("\0");
 }
 
 function sortItemsByName<Element extends Item>(items: Element[]): Element[] {
