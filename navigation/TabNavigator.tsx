@@ -9,6 +9,7 @@ import { useTranslation } from "react-i18next";
 import { useStores } from "@/hooks/appContext";
 import type { TabRoutes } from "@/routes";
 import { TabBar } from "@/ui/TabBar";
+import { HIDDEN_TAB_BAR_STYLE } from "@/ui/useHiddenTabBar";
 
 import { VaultTab } from "./entryScreens";
 import { SecurityTab } from "./securityScreens";
@@ -29,8 +30,11 @@ const TABS = [
   { name: "Settings", component: SettingsTab, icon: SettingsIcon, labelKey: "common.tabs.settings" },
 ] as const;
 
-function NavigatorTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+function NavigatorTabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
+  const focusedOptions = descriptors[state.routes[state.index]?.key ?? ""]?.options;
+  if (focusedOptions?.tabBarStyle === HIDDEN_TAB_BAR_STYLE) return null;
+
   const tabs = TABS.map(({ name, icon, labelKey }, tabIndex) => ({
     icon,
     label: t(labelKey),

@@ -7,6 +7,7 @@ import { PaddedCard } from "./Card";
 import { Text } from "./Text";
 import { IconTile } from "./Tile";
 import { SPACING, type Tone } from "./tokens";
+import { useIsShortLayout } from "./useIsShortLayout";
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -25,11 +26,14 @@ export function EmptyState({
   action,
   secondaryAction,
 }: EmptyStateProps): ReactNode {
+  const isShortLayout = useIsShortLayout();
   return (
     <PaddedCard style={styles.card}>
-      <View style={styles.tile}>
-        <IconTile icon={icon} tone={tone} size={56} />
-      </View>
+      {!isShortLayout && (
+        <View style={styles.tile}>
+          <IconTile icon={icon} tone={tone} size={56} />
+        </View>
+      )}
       <Text role="heading" variant="section" isCentered>
         {title}
       </Text>

@@ -5,6 +5,7 @@ import { type AccessibilityProps, StyleSheet, View } from "react-native";
 import { useRowStyle } from "./Card";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
+import { useTheme } from "./theme";
 import { type ColorName, SPACING } from "./tokens";
 import { Touchable } from "./Touchable";
 
@@ -20,6 +21,9 @@ export interface ListRowProps extends AccessibilityProps {
   hasChevron?: boolean;
   /** For users' own text, which has no length limit. The app's labels wrap instead. */
   isTruncated?: boolean;
+  /** Defaults to `isTruncated`. */
+  isSubtitleTruncated?: boolean;
+  isHighlighted?: boolean;
   onPress?: () => void;
   onLongPress?: () => void;
 }
@@ -33,22 +37,24 @@ export function ListRow({
   trailing,
   hasChevron,
   isTruncated,
+  isSubtitleTruncated = isTruncated,
+  isHighlighted,
   onPress,
   onLongPress,
   ...accessibilityProps
 }: ListRowProps): ReactNode {
-  const rowStyle = useRowStyle();
-  const lineCount = isTruncated ? 1 : undefined;
+  const { colors } = useTheme();
+  const rowStyle = [useRowStyle(), isHighlighted && { backgroundColor: colors.accentTint }];
   const content = (
     <>
       {leading}
       <View style={styles.body}>
         <View style={[styles.labels, isTruncated && styles.truncatedLabels]}>
-          <Text color={titleColor} numberOfLines={lineCount}>
+          <Text color={titleColor} numberOfLines={isTruncated ? 1 : undefined}>
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="secondary" numberOfLines={lineCount}>
+            <Text variant="secondary" numberOfLines={isSubtitleTruncated ? 1 : undefined}>
               {subtitle}
             </Text>
           ) : null}

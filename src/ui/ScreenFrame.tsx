@@ -24,7 +24,7 @@ export interface ScreenFrameProps {
   /** Gives a pushed screen its fixed bar with a back button. Without it, `actions` sit beside the title. */
   onBack?: () => void;
   actions?: ReactNode;
-  /** Buttons that stay at the bottom, above the keyboard. */
+  /** Buttons that stay at the bottom, above the keyboard. On a tab, it must hide the tab bar. */
   footer?: ReactNode;
   floatingAction?: ButtonAction;
 }
@@ -76,7 +76,6 @@ export function ScreenFrame({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const bottomInset = useBottomInset();
   return (
     <View style={[styles.fill, { backgroundColor: colors.page, paddingTop: insets.top }]}>
       {onBack && (
@@ -88,9 +87,12 @@ export function ScreenFrame({
       )}
       {children}
       {footer && (
-        <KeyboardStickyView offset={{ opened: bottomInset }}>
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View
-            style={[styles.footer, { backgroundColor: colors.page, paddingBottom: bottomInset + SPACING.md }]}
+            style={[
+              styles.footer,
+              { backgroundColor: colors.page, paddingBottom: insets.bottom + SPACING.md },
+            ]}
           >
             {footer}
           </View>

@@ -4,15 +4,17 @@ import { type AccessibilityProps, StyleSheet, View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 
 import type { ButtonAction } from "./Button";
-import { Icon } from "./Icon";
+import { CaptionedIcon } from "./CaptionedIcon";
 import { useTheme } from "./theme";
 import { type Tone, TONE_COLORS } from "./tokens";
 import { Touchable } from "./Touchable";
 
-const ACTION_WIDTH = 64;
+const ACTION_WIDTH = 72;
 
 export interface RowAction extends ButtonAction {
   icon: LucideIcon;
+  /** A shorter `label`, shown below the icon. */
+  caption?: string;
   tone?: Tone;
 }
 
@@ -42,7 +44,7 @@ export function SwipeableRow({ rowKey, actions, children }: SwipeableRowProps): 
     if (openedRowKey !== null && openedRowKey !== rowKey) swipeableRef.current?.reset();
   }, [openedRowKey, rowKey]);
 
-  function renderAction({ label, icon, tone = "neutral", onPress }: RowAction): ReactNode {
+  function renderAction({ label, caption = label, icon, tone = "neutral", onPress }: RowAction): ReactNode {
     const { foreground, background } = TONE_COLORS[tone];
     return (
       <Touchable
@@ -54,7 +56,7 @@ export function SwipeableRow({ rowKey, actions, children }: SwipeableRowProps): 
           onPress();
         }}
       >
-        <Icon icon={icon} color={foreground} />
+        <CaptionedIcon icon={icon} caption={caption} color={foreground} />
       </Touchable>
     );
   }

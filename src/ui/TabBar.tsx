@@ -5,10 +5,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
 
 import type { ButtonAction } from "./Button";
-import { Icon } from "./Icon";
-import { Text } from "./Text";
+import { CaptionedIcon } from "./CaptionedIcon";
 import { useTheme } from "./theme";
-import { FLOATING_SHADOW, RADIUS, SPACING, TAB_BAR_HEIGHT, TEXT_VARIANTS } from "./tokens";
+import { FLOATING_SHADOW, RADIUS, SPACING, TAB_BAR_HEIGHT } from "./tokens";
 import { Touchable } from "./Touchable";
 
 interface Tab extends ButtonAction {
@@ -63,16 +62,7 @@ export function TabBar({ tabs }: { tabs: Tab[] }): ReactNode {
             onPress={onPress}
             style={[styles.tab, isSelected && { backgroundColor: colors.fill }]}
           >
-            <Icon icon={icon} color={isSelected ? "text" : "secondaryText"} />
-            {/* As in the system's tab bars, labels keep their size at every text size. */}
-            <Text
-              color={isSelected ? "text" : "secondaryText"}
-              allowFontScaling={false}
-              numberOfLines={1}
-              style={TEXT_VARIANTS.badge}
-            >
-              {label}
-            </Text>
+            <CaptionedIcon icon={icon} caption={label} color={isSelected ? "text" : "secondaryText"} />
           </Touchable>
         ))}
       </View>

@@ -10,6 +10,7 @@ import { useTheme } from "./theme";
 import { ToastContext } from "./toast";
 import { FLOATING_SHADOW, RADIUS, SPACING } from "./tokens";
 import { Touchable } from "./Touchable";
+import { useIsNarrowLayout } from "./useIsNarrowLayout";
 
 const TOAST_DURATION_MS = 6000;
 
@@ -18,6 +19,7 @@ export function ToastHost(): ReactNode {
   const { toast, hostIds, hasFloatingButton, hideToast } = useStore(store);
   const hostId = useId();
   const { colors } = useTheme();
+  const isStacked = useIsNarrowLayout();
   const keyboardHeight = useKeyboardState((state) => state.height);
   const floatingButtonInset = hasFloatingButton ? FLOATING_ACTION_BUTTON_SIZE + SPACING.md : 0;
   const bottom = Math.max(useTabBarInset() + floatingButtonInset, keyboardHeight + SPACING.md);
@@ -44,12 +46,19 @@ export function ToastHost(): ReactNode {
   return (
     <View style={[styles.host, { bottom }]}>
       {/* A toast without an action lets taps through to the controls that it covers. */}
-      <View style={[styles.toast, !toast.action && styles.passive, { backgroundColor: colors.primary }]}>
+      <View
+        style={[
+          styles.toast,
+          isStacked && styles.stackedToast,
+          !toast.action && styles.passive,
+          { backgroundColor: colors.primary, borderColor: colors.page },
+        ]}
+      >
         <Text role="status" variant="control" color="onPrimary" numberOfLines={6} style={styles.message}>
           {toast.message}
         </Text>
         {toast.action && (
-          <Touchable onPress={runAction} style={styles.action}>
+          <Touchable onPress={runAction} style={[styles.action, isStacked && styles.stackedAction]}>
             <Text variant="control" color="onPrimary" isCentered style={styles.actionLabel}>
               {toast.action.label}
             </Text>
@@ -74,11 +83,15 @@ const styles = StyleSheet.create({
     gap: SPACING.lg,
     maxWidth: "100%",
     paddingHorizontal: 20,
+    // Separates the toast from a primary button behind it.
+    borderWidth: 2,
     borderRadius: RADIUS.sheet,
     boxShadow: FLOATING_SHADOW,
   },
+  stackedToast: { flexDirection: "column", alignItems: "stretch", gap: 0 },
   passive: { pointerEvents: "none" },
   message: { flexShrink: 1, marginVertical: SPACING.md },
   action: { justifyContent: "center", maxWidth: "50%" },
+  stackedAction: { alignSelf: "flex-end", maxWidth: "100%", marginTop: -SPACING.md },
   actionLabel: { textDecorationLine: "underline" },
 });

@@ -22,6 +22,7 @@ export const SelectableEntryRow = memo(function SelectableEntryRow({
       entry={entry}
       role="checkbox"
       aria-checked={isSelected}
+      isHighlighted={isSelected}
       trailing={
         <Icon
           icon={isSelected ? CircleCheckIcon : CircleIcon}

@@ -4,18 +4,15 @@ import TrashIcon from "lucide-react-native/icons/trash";
 import XIcon from "lucide-react-native/icons/x";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import { CategorySheet } from "@/components/CategorySheet";
 import type { Entry } from "@/domain/entries/entry";
 import { useStores } from "@/hooks/appContext";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { useMoveToTrash } from "@/hooks/useMoveToTrash";
-import { IconButton } from "@/ui/IconButton";
 import { Text } from "@/ui/Text";
 import { useToast } from "@/ui/toast";
-import { SPACING } from "@/ui/tokens";
-import { useIsNarrowLayout } from "@/ui/useIsNarrowLayout";
+import { Toolbar, type ToolbarAction } from "@/ui/Toolbar";
 
 interface SelectionBarProps {
   selectedEntries: Entry[];
@@ -29,9 +26,7 @@ export function SelectionBar({ selectedEntries, onSelectAll, onDone }: Selection
   const { showToast } = useToast();
   const moveToTrash = useMoveToTrash();
   const [isChoosingCategory, setIsChoosingCategory] = useState(false);
-  const isNarrow = useIsNarrowLayout();
   const count = selectedEntries.length;
-  const countText = t("entries.selection.count", { count });
 
   const [restoreCategories] = useAsyncAction((previousEntries: Entry[]) =>
     vault.saveItems(
@@ -53,28 +48,31 @@ export function SelectionBar({ selectedEntries, onSelectAll, onDone }: Selection
     showToast(message, { label: t("common.undo"), onPress: () => restoreCategories(selectedEntries) });
   });
 
+  const actions: ToolbarAction[] = [
+    { label: t("common.cancel"), icon: XIcon, onPress: onDone },
+    { label: t("entries.selection.selectAll"), icon: CheckCheckIcon, onPress: onSelectAll },
+    {
+      label: t("entries.selection.move"),
+      caption: t("entries.fields.categoryId"),
+      icon: FolderInputIcon,
+      isDisabled: count === 0,
+      onPress: () => setIsChoosingCategory(true),
+    },
+    {
+      label: t("common.delete"),
+      icon: TrashIcon,
+      tone: "danger",
+      isDisabled: count === 0,
+      onPress: () => moveToTrash(selectedEntries, onDone),
+    },
+  ];
+
   return (
-    <View style={styles.bar}>
-      <IconButton icon={XIcon} label={t("entries.selection.end")} onPress={onDone} />
-      <Text variant="control" aria-live="polite" aria-label={countText} style={styles.count}>
-        {isNarrow ? count : countText}
+    <>
+      <Text variant="control" isCentered aria-live="polite">
+        {t("entries.selection.count", { count })}
       </Text>
-      <IconButton icon={CheckCheckIcon} label={t("entries.selection.selectAll")} onPress={onSelectAll} />
-      {count > 0 && (
-        <>
-          <IconButton
-            icon={FolderInputIcon}
-            label={t("entries.selection.move")}
-            onPress={() => setIsChoosingCategory(true)}
-          />
-          <IconButton
-            icon={TrashIcon}
-            color="danger"
-            label={t("common.delete")}
-            onPress={() => moveToTrash(selectedEntries, onDone)}
-          />
-        </>
-      )}
+      <Toolbar actions={actions} />
       {isChoosingCategory && (
         <CategorySheet
           itemKind="entry"
@@ -82,11 +80,6 @@ export function SelectionBar({ selectedEntries, onSelectAll, onDone }: Selection
           onClose={() => setIsChoosingCategory(false)}
         />
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
-  count: { flex: 1, paddingLeft: SPACING.xs },
-});

@@ -214,6 +214,28 @@ describe("selection", () => {
     expect(listShownTitles()).toEqual(["Router"]);
   });
 
+  test("the toolbar replaces the tab bar", async () => {
+    await selectBankAndCafe();
+
+    expect(screen.queryAllByRole("tab")).toEqual([]);
+  });
+
+  test("Cancel restores the tab bar", async () => {
+    await selectBankAndCafe();
+
+    await pressButton("Cancel");
+
+    expect(screen.getAllByRole("tab")).toHaveLength(4);
+  });
+
+  test("Delete is disabled until an entry is selected", async () => {
+    await renderApp({ items });
+
+    await pressButton("Select entries");
+
+    expect(screen.getByRole("button", { name: "Delete" })).toBeDisabled();
+  });
+
   test("Select all selects only the entries that match the search", async () => {
     await renderApp({ items });
     await fillField("Search vault", "bank");

@@ -1,6 +1,7 @@
 import KeyRoundIcon from "lucide-react-native/icons/key-round";
 import ListChecksIcon from "lucide-react-native/icons/list-checks";
 import LockIcon from "lucide-react-native/icons/lock";
+import PlusIcon from "lucide-react-native/icons/plus";
 import { type ReactNode, useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -22,6 +23,7 @@ import { ListScreenLayout } from "@/ui/ListScreenLayout";
 import { SearchBar } from "@/ui/SearchBar";
 import { SectionHeading } from "@/ui/Section";
 import { SPACING } from "@/ui/tokens";
+import { useIsShortLayout } from "@/ui/useIsShortLayout";
 
 import { EntryMenu } from "./EntryMenu";
 import { FilterChips } from "./FilterChips";
@@ -113,9 +115,18 @@ export function VaultScreen({ prompt, adBanner }: VaultScreenProps): ReactNode {
     return <VaultEntryRow entry={entry} onOpen={openEntry} onOpenMenu={setMenuEntryId} />;
   }
 
+  const newEntryValues = filter.kind === "category" ? { categoryId: filter.categoryId } : undefined;
+  const addAction = {
+    label: t("entries.vault.addEntry"),
+    onPress: () => guardPlanLimit(() => navigation.navigate("TemplatePicker", newEntryValues)),
+  };
+  // In a short window, a floating button would cover the button of the empty state.
+  const isAddButtonInHeader = useIsShortLayout() && matches.length === 0;
+
   const headerActions = (
     <>
-      {hasEntries && !selectedIds && (
+      {isAddButtonInHeader && !selectedIds && <IconButton icon={PlusIcon} {...addAction} />}
+      {matches.length > 0 && !selectedIds && (
         <IconButton
           icon={ListChecksIcon}
           label={t("entries.selection.start")}
@@ -156,12 +167,6 @@ export function VaultScreen({ prompt, adBanner }: VaultScreenProps): ReactNode {
     />
   );
 
-  const newEntryValues = filter.kind === "category" ? { categoryId: filter.categoryId } : undefined;
-  const addAction = {
-    label: t("entries.vault.addEntry"),
-    onPress: () => guardPlanLimit(() => navigation.navigate("TemplatePicker", newEntryValues)),
-  };
-
   return (
     <>
       <ListScreenLayout<VaultRow>
@@ -171,7 +176,7 @@ export function VaultScreen({ prompt, adBanner }: VaultScreenProps): ReactNode {
         listHeader={listHeader}
         listFooter={hasEntries && canShowBanners && adBanner}
         footer={selectionBar}
-        floatingAction={selectedIds ? undefined : addAction}
+        floatingAction={selectedIds || isAddButtonInHeader ? undefined : addAction}
         data={rows}
         keyExtractor={(row) => row.id}
         getItemType={(row) => row.kind}

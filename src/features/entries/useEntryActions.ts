@@ -46,6 +46,7 @@ export function useEntryActions(entry: Entry): EntryActions {
     if (value === "") return null;
     return {
       label: t(`entries.actions.copy.${name}`),
+      caption: t("common.copy"),
       icon,
       onPress: () => copySecret(t(`entries.fields.${name}`), value),
     };
@@ -74,6 +75,7 @@ export function useEntryActions(entry: Entry): EntryActions {
     copyMainSecret: copyPassword ?? copyCardNumber,
     toggleFavorite: {
       label: t(entry.favorite ? "entries.actions.removeFavorite" : "entries.actions.addFavorite"),
+      caption: t("entries.fields.favorite"),
       icon: entry.favorite ? StarOffIcon : StarIcon,
       tone: "accent",
       onPress: toggleFavorite,
