@@ -7,6 +7,7 @@ import {
   type ColumnSample,
   isMappingComplete,
   MAPPED_FIELDS,
+  type MappedField,
   suggestMapping,
 } from "@/domain/import/columnMapping";
 import { Button } from "@/ui/Button";
@@ -49,6 +50,11 @@ export function ColumnMappingStep({
     { value: null, label: t("import.mapping.noColumn") },
   ];
 
+  function getSampleText(field: MappedField): string | undefined {
+    if (field === "password" || field === "totp") return undefined;
+    return columnOptions.find((option) => option.value === columnIndexes[field])?.description;
+  }
+
   return (
     <ScreenLayout
       title={t("import.mapping.title")}
@@ -69,6 +75,7 @@ export function ColumnMappingStep({
           <SelectRow
             key={field}
             title={t(`import.mapping.fields.${field}`)}
+            subtitle={getSampleText(field)}
             options={columnOptions}
             value={columnIndexes[field] ?? null}
             onChange={(columnIndex) => setMapping(assignColumn(mapping, field, columnIndex))}

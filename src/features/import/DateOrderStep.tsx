@@ -5,9 +5,9 @@ import type { DateOrder } from "@/domain/import/dateText";
 import type { AmbiguousDate } from "@/domain/import/subscriptionTable";
 import { useDateFormat } from "@/hooks/useDateFormat";
 import { ListRow } from "@/ui/ListRow";
+import { Paragraph } from "@/ui/Paragraph";
 import { ScreenLayout } from "@/ui/ScreenLayout";
 import { Section } from "@/ui/Section";
-import { Text } from "@/ui/Text";
 
 const DATE_ORDERS = ["dayFirst", "monthFirst"] as const;
 
@@ -22,7 +22,7 @@ export function DateOrderStep({ date, onSelect, onBack }: DateOrderStepProps): R
   const { formatDate } = useDateFormat();
   return (
     <ScreenLayout title={t("import.dateOrder.title")} onBack={onBack}>
-      <Text>{t("import.dateOrder.question", { date: date.text })}</Text>
+      <Paragraph>{t("import.dateOrder.question", { date: date.text })}</Paragraph>
       <Section footnote={t("import.dateOrder.footnote")}>
         {DATE_ORDERS.map((order) => (
           <ListRow

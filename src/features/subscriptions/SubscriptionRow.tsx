@@ -39,6 +39,7 @@ export function SubscriptionRow({
     <ListRow
       {...accessibilityProps}
       isTruncated={!isNarrow}
+      isSubtitleTruncated={false}
       title={subscription.name}
       subtitle={`${formatStatus(status)} · ${t(`subscriptions.cycles.${subscription.cycle}`)}`}
       leading={<SubscriptionIcon subscription={subscription} />}

@@ -35,7 +35,7 @@ export function TrashRow({ item, remainingDayCount, onRestore, onDelete }: Trash
     <View style={[styles.buttons, isNarrow && styles.stackedButtons]}>
       <Button
         isCompact
-        variant="secondary"
+        variant={isNarrow ? "secondary" : "text"}
         label={t("trash.restore")}
         accessibilityLabel={t("trash.restoreItem", { name })}
         onPress={onRestore}
@@ -54,7 +54,7 @@ export function TrashRow({ item, remainingDayCount, onRestore, onDelete }: Trash
     <View style={rowStyle}>
       {!isNarrow && <ItemIcon item={item} />}
       <View style={styles.body}>
-        <Text numberOfLines={1}>{name}</Text>
+        <Text numberOfLines={2}>{name}</Text>
         <Text variant="secondary" numberOfLines={1}>
           {description}
         </Text>
