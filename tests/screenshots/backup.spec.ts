@@ -4,7 +4,14 @@ import { expect, test } from "@playwright/test";
 
 import { TEST_PIN } from "../../dev/testPin";
 import { captureScreen } from "../support/captureScreen";
-import { clickButton, fillInput, openPreview, openRoute, runDevControl } from "../support/preview";
+import {
+  clickButton,
+  clickTranslatedButton,
+  fillInput,
+  openPreview,
+  openRoute,
+  runDevControl,
+} from "../support/preview";
 
 const PASSWORD = "maple orbit cactus lantern";
 
@@ -35,9 +42,10 @@ test("backup and restore", async ({ page }) => {
     await fileChooser
   ).setFiles({ name: "keydue-2027-01-08.keydue", mimeType: "application/octet-stream", buffer });
   await fillInput(page, "Backup password", "wrong");
-  await clickButton(page, "Open backup");
-  await expect(page.getByText("Can't open backup")).toBeVisible();
-  await captureScreen(page, "restore-error");
+  await captureScreen(page, "restore-error", async () => {
+    await clickTranslatedButton(page, "backup.restore.open");
+    await expect(page.getByRole("alert")).toBeVisible();
+  });
 
   await fillInput(page, "Backup password", PASSWORD);
   await clickButton(page, "Open backup");

@@ -3,7 +3,13 @@ import { expect, type Page, test } from "@playwright/test";
 import { TEST_PIN } from "../../dev/testPin";
 import { buildEntry } from "../support/builders";
 import { captureScreen } from "../support/captureScreen";
-import { clickButton, fillInput, openPreview, runDevControl } from "../support/preview";
+import {
+  clickButton,
+  clickTranslatedButton,
+  fillInput,
+  openPreview,
+  runDevControl,
+} from "../support/preview";
 import { swipeRowLeft } from "../support/swipeRowLeft";
 
 async function openSampleVault(page: Page) {
@@ -81,12 +87,20 @@ test("row actions", async ({ page }) => {
   await clickButton(page, "Move to category");
   await captureScreen(page, "vault-move-to-category");
   await clickButton(page, "Close");
-  await clickButton(page, "Stop selecting");
+  await clickButton(page, "Cancel");
   await swipeRowLeft(page, /^GitHub/);
   await expect(page.getByRole("button", { name: "Copy password", exact: true })).toBeVisible();
   await captureScreen(page, "vault-swipe");
-  await clickButton(page, "Delete");
-  await captureScreen(page, "vault-undo");
+});
+
+test("undo toast", async ({ page }) => {
+  await openSampleVault(page);
+  await captureScreen(page, "vault-undo", async () => {
+    await clickTranslatedButton(page, "entries.selection.start");
+    await page.getByRole("checkbox").first().click();
+    await clickTranslatedButton(page, "common.delete");
+    await expect(page.getByRole("toolbar")).toBeHidden();
+  });
 });
 
 test("login detail and editor", async ({ page }) => {

@@ -2,7 +2,13 @@ import { expect, test } from "@playwright/test";
 
 import { TEST_PIN } from "../../dev/testPin";
 import { captureScreen } from "../support/captureScreen";
-import { clickButton, clickDigits, openPreview, runDevControl } from "../support/preview";
+import {
+  clickButton,
+  clickDigits,
+  clickTranslatedButton,
+  openPreview,
+  runDevControl,
+} from "../support/preview";
 
 test("setup", async ({ page }) => {
   await openPreview(page);
@@ -17,10 +23,13 @@ test("setup", async ({ page }) => {
   await clickDigits(page, "123456");
   await clickButton(page, "Continue");
   await captureScreen(page, "setup-predictable-pin");
-  await clickButton(page, "Use it anyway");
-  await clickDigits(page, TEST_PIN);
-  await clickButton(page, "Continue");
-  await captureScreen(page, "setup-pin-mismatch");
+  await clickButton(page, "Close");
+  await captureScreen(page, "setup-pin-mismatch", async () => {
+    for (const pin of [TEST_PIN, "123456"]) {
+      await clickDigits(page, pin);
+      await clickTranslatedButton(page, "common.continue");
+    }
+  });
 
   await clickDigits(page, TEST_PIN);
   await captureScreen(page, "setup-pin");

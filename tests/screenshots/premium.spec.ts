@@ -1,7 +1,14 @@
 import { expect, type Page, test } from "@playwright/test";
 
 import { captureScreen } from "../support/captureScreen";
-import { clickButton, openPreview, openRoute, openTab, runDevControl } from "../support/preview";
+import {
+  clickButton,
+  clickTranslatedButton,
+  openPreview,
+  openRoute,
+  openTab,
+  runDevControl,
+} from "../support/preview";
 
 /** Keeps `text` scrolled into view, since each variant has another layout. */
 async function captureWithText(page: Page, text: string | RegExp, name: string) {
@@ -34,8 +41,10 @@ test("offer", async ({ page }) => {
     await openRoute(page, "Premium", { reason });
     await captureWithText(page, "Keydue Premium", `reason-${reason}`);
   }
-  await clickButton(page, "Restore purchases");
-  await captureWithText(page, /has no active Premium/, "nothing-to-restore");
+  await captureScreen(page, "premium-nothing-to-restore", async () => {
+    await clickTranslatedButton(page, "premium.restore.action");
+    await expect(page.getByRole("status")).toBeVisible();
+  });
 });
 
 test("purchase", async ({ page }) => {

@@ -18,9 +18,10 @@ const VARIANTS = [
   })),
 ].filter(({ name }) => process.env.VARIANTS?.split(",").includes(name) ?? true);
 
-async function applyVariant(page: Page, { viewport, settings }) {
+async function applyVariant(page: Page, { viewport, settings }, showMessage?: () => Promise<void>) {
   await page.setViewportSize(viewport);
   await page.evaluate((changes) => globalThis.keydue.stores.settings.updateSettings(changes), settings);
+  await showMessage?.();
   await page.waitForTimeout(LAYOUT_DELAY_MS);
 }
 
@@ -54,12 +55,16 @@ async function saveSideBySide(page: Page, images: Buffer[], path: string) {
 /**
  * Saves the current screen in every variant, as screenshots/<variant>/<name>.png and side by side as
  * screenshots/<name>.png, and checks that each control has a label and a full-size touch target.
+ * A toast or an error keeps the language in which it appeared, so `showMessage` repeats its cause in each variant.
  */
-export async function captureScreen(page: Page, name: string) {
+export async function captureScreen(page: Page, name: string, showMessage?: () => Promise<void>) {
+  if (await page.getByRole("status").count())
+    // A toast from an earlier step is not part of this screen.
+    if (!showMessage) await expect(page.getByRole("status")).toBeHidden();
   const initialSettings = await page.evaluate(() => globalThis.keydue.stores.settings.getState());
   const images = [];
   for (const variant of VARIANTS) {
-    await applyVariant(page, variant);
+    await applyVariant(page, variant, showMessage);
     images.push(await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${variant.name}/${name}.png` }));
     expect.soft(await listInaccessibleControls(page), `controls of ${variant.name}/${name}`).toEqual([]);
   }

@@ -19,6 +19,14 @@ export function clickButton(page: Page, name: string | RegExp) {
   return page.getByRole("button", { name, exact: true }).click();
 }
 
+/** Clicks the button whose label is the message `key` in the active language. */
+export async function clickTranslatedButton(page: Page, key: string) {
+  await clickButton(
+    page,
+    await page.evaluate((messageKey) => globalThis.keydue.stores.locale.i18n.t(messageKey), key),
+  );
+}
+
 export function openTab(page: Page, name: string) {
   return page.getByRole("tab", { name }).click();
 }
