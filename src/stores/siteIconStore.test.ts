@@ -106,6 +106,16 @@ describe("with six visible rows and slow sites", () => {
     expect(fetchIcon.mock.calls.slice(4).map(([host]) => host)).toEqual(["6.example.com"]);
   });
 
+  test("the next download waits until the previous icon is stored", async () => {
+    const { fetchIcon, resolvers, stores } = await watchSixHosts();
+    void stores.session.getVault().runTransaction(() => new Promise(() => {}));
+
+    resolvers[0](DATA_URI);
+    await flushPromises();
+
+    expect(fetchIcon).toHaveBeenCalledTimes(4);
+  });
+
   test("locking aborts the downloads and discards a late result", async () => {
     const { fetchIcon, resolvers, stores } = await watchSixHosts();
 
@@ -116,6 +126,20 @@ describe("with six visible rows and slow sites", () => {
     expect(fetchIcon.mock.calls.map(([, signal]) => signal.aborted)).toEqual([true, true, true, true]);
     expect(stores.siteIcons.getState().iconsByHost.size).toBe(0);
   });
+});
+
+test("rows that scroll past queue no transactions ahead of a save", async () => {
+  const { stores } = await createIconVault();
+  await flushPromises();
+  const runTransaction = jest.spyOn(stores.session.getVault(), "runTransaction");
+
+  for (let hostIndex = 0; hostIndex < 400; hostIndex += 1) {
+    const unwatchHost = stores.siteIcons.watchHost(`${hostIndex}.example.com`);
+    unwatchHost();
+  }
+  await flushPromises();
+
+  expect(runTransaction).toHaveBeenCalledTimes(1);
 });
 
 test("at most 200 icons stay in memory", async () => {

@@ -32,7 +32,8 @@ export interface SiteIconStore extends ReadonlyStore<SiteIconState> {
 interface IconLoader {
   vault: Vault;
   controller: AbortController;
-  readingHosts: Set<string>;
+  /** Icons share the transaction queue with saves, so only one read is queued at a time. */
+  isReading: boolean;
   downloadingHosts: Set<string>;
 }
 
@@ -61,30 +62,30 @@ export function createSiteIconStore(
   }
 
   async function readIcon(loader: IconLoader, host: string): Promise<void> {
-    loader.readingHosts.add(host);
+    loader.isReading = true;
     const icon = await readCachedIcon(loader.vault, host).catch(() => null);
-    loader.readingHosts.delete(host);
+    loader.isReading = false;
     if (loader === activeLoader) publishIcon(host, icon ?? { dataUri: null, expiresAt: 0 });
   }
 
   async function downloadIcon(loader: IconLoader, host: string, expiredIcon: CachedIcon): Promise<void> {
     loader.downloadingHosts.add(host);
     const icon = await refreshIcon(siteIcons, host, expiredIcon.dataUri, loader.controller.signal);
-    loader.downloadingHosts.delete(host);
     if (loader !== activeLoader) return;
-    writeCachedIcon(loader.vault, host, icon).catch(ignoreError);
-    publishIcon(host, icon);
+    await writeCachedIcon(loader.vault, host, icon).catch(ignoreError);
+    loader.downloadingHosts.delete(host);
+    if (loader === activeLoader) publishIcon(host, icon);
   }
 
-  /** Cache reads are not limited, so that a stored icon never waits for a slow site. */
+  /** Cache reads do not count as downloads, so that a stored icon never waits for a slow site. */
   function loadWatchedIcons(): void {
     if (!activeLoader) return;
-    const { readingHosts, downloadingHosts } = activeLoader;
+    const { downloadingHosts } = activeLoader;
     for (const host of watcherCounts.keys()) {
-      if (readingHosts.has(host) || downloadingHosts.has(host)) continue;
+      if (downloadingHosts.has(host)) continue;
       const icon = store.getState().iconsByHost.get(host);
-      if (!icon) void readIcon(activeLoader, host);
-      else if (icon.expiresAt <= Date.now() && downloadingHosts.size < MAX_CONCURRENT_DOWNLOAD_COUNT) {
+      if (!icon && !activeLoader.isReading) void readIcon(activeLoader, host);
+      if (icon && icon.expiresAt <= Date.now() && downloadingHosts.size < MAX_CONCURRENT_DOWNLOAD_COUNT) {
         void downloadIcon(activeLoader, host, icon);
       }
     }
@@ -94,7 +95,7 @@ export function createSiteIconStore(
     activeLoader = {
       vault,
       controller: new AbortController(),
-      readingHosts: new Set(),
+      isReading: false,
       downloadingHosts: new Set(),
     };
     loadWatchedIcons();
