@@ -12,6 +12,9 @@ import { browserCryptography } from "./browserCryptography";
 import { browserFiles } from "./browserFiles";
 import { openBrowserSqlConnection } from "./browserSqlite";
 import { showControlMenu } from "./controlMenu";
+import { preserveHiddenScreenLayout } from "./hiddenScreenLayout";
+
+preserveHiddenScreenLayout();
 
 export const environment: DevEnvironment = {
   createServices: () => ({

@@ -5,22 +5,41 @@ import { clickButton, openPreview, openTab, runDevControl } from "../support/pre
 import { swipeRowLeft } from "../support/swipeRowLeft";
 
 /** The logins are "Site 100" to "Site 499". */
-async function openLongVault(page: Page) {
+function saveManyLogins(page: Page) {
   const entries = Array.from({ length: 400 }, (_, index) =>
     buildEntry({ title: `Site ${100 + index}`, urls: [`site${100 + index}.example.com`] }),
   );
+  return page.evaluate((items) => globalThis.keydue.stores.vault.saveItems(items), entries);
+}
+
+async function openLongVault(page: Page) {
   await openPreview(page);
   await runDevControl(page, "Vault: create empty");
-  await page.evaluate((items) => globalThis.keydue.stores.vault.saveItems(items), entries);
+  await saveManyLogins(page);
+}
+
+function listRequestedHosts(page: Page) {
+  return page.evaluate(() => globalThis.keydue.services.siteIcons.requestedHosts);
 }
 
 test("icons are requested only for the rows near the screen", async ({ page }) => {
   await openLongVault(page);
-  const listRequestedHosts = () => page.evaluate(() => globalThis.keydue.services.siteIcons.requestedHosts);
 
-  await expect.poll(listRequestedHosts).toContain("site105.example.com");
+  await expect.poll(() => listRequestedHosts(page)).toContain("site105.example.com");
 
-  expect(await listRequestedHosts()).not.toContain("site150.example.com");
+  expect(await listRequestedHosts(page)).not.toContain("site150.example.com");
+});
+
+test("a list behind another screen mounts only its first rows", async ({ page }) => {
+  await openPreview(page);
+  await runDevControl(page, "Vault: create empty");
+  await clickButton(page, "Import CSV");
+
+  await saveManyLogins(page);
+
+  await expect(page.getByText("Site 105")).toBeAttached();
+  await expect.poll(() => listRequestedHosts(page)).toContain("site105.example.com");
+  expect(await page.getByText(/^Site \d+$/).count()).toBeLessThan(50);
 });
 
 test("a row is deleted with its swipe action", async ({ page }) => {
