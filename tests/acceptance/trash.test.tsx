@@ -40,6 +40,16 @@ describe("trash", () => {
     expect(screen.getByText("Created")).toBeVisible();
   });
 
+  test("Restore all returns every item", async () => {
+    const { stores } = await renderApp({ items: [buildEntry(TRASHED), buildSubscription(TRASHED)] });
+    await openTrash();
+
+    await pressButton("Restore all");
+
+    const { entries, subscriptions, trashedItems } = stores.vault.getState();
+    expect([entries.length, subscriptions.length, trashedItems.length]).toEqual([1, 1, 0]);
+  });
+
   test("deleting a login names the subscription that is still billed", async () => {
     const entry = buildEntry({ title: "Netflix login" });
     await renderApp({

@@ -53,6 +53,27 @@ export function TrashScreen({ navigation }: ScreenProps<"Trash">): ReactNode {
     showToast(t("trash.restored", { name: getItemName(item) }));
   });
 
+  const [restoreAllItems, isRestoringAll] = useAsyncAction(async () => {
+    await vault.restoreFromTrash(items.map((item) => item.id));
+    showToast(t("trash.restoredAll"));
+  });
+
+  const listHeader = (
+    <>
+      {items.length === 0 && (
+        <EmptyState icon={Trash2Icon} title={t("trash.empty.title")} message={t("trash.empty.message")} />
+      )}
+      {items.length > 1 && (
+        <Button
+          variant="secondary"
+          label={t("trash.restoreAll")}
+          isLoading={isRestoringAll}
+          onPress={restoreAllItems}
+        />
+      )}
+    </>
+  );
+
   return (
     <>
       <ListScreenLayout
@@ -64,11 +85,7 @@ export function TrashScreen({ navigation }: ScreenProps<"Trash">): ReactNode {
             <Button variant="danger" label={t("trash.emptyTrash")} onPress={() => setItemsToDelete(items)} />
           )
         }
-        listHeader={
-          items.length === 0 && (
-            <EmptyState icon={Trash2Icon} title={t("trash.empty.title")} message={t("trash.empty.message")} />
-          )
-        }
+        listHeader={listHeader}
         data={items}
         keyExtractor={(item) => item.id}
         renderItem={({ item, index }) => (
