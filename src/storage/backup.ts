@@ -45,7 +45,7 @@ export async function decryptBackup(
 }
 
 /** Returns the newest state of each item in `backup`. */
-function listBackupItems(backup: Backup): Item[] {
+export function listBackupItems(backup: Backup): Item[] {
   const currentRecords = new Map<string, ItemRecord>();
   for (const record of backup.records) {
     const current = currentRecords.get(record.item.id);

@@ -47,8 +47,17 @@ test("backup and restore", async ({ page }) => {
     await expect(page.getByRole("alert")).toBeVisible();
   });
 
+  await page.evaluate(async () => {
+    const { vault } = globalThis.keydue.stores;
+    const [trashedEntry, copiedEntry] = vault.getState().entries;
+    await vault.moveToTrash([trashedEntry.id]);
+    await vault.deletePermanently([copiedEntry.id]);
+    await vault.saveItems([{ ...copiedEntry, id: crypto.randomUUID() }]);
+  });
   await fillInput(page, "Backup password", PASSWORD);
   await clickButton(page, "Open backup");
+  await expect(page.getByText("Will stay in your trash")).toBeVisible();
+  await captureScreen(page, "restore-merge");
   await page.getByRole("radio", { name: "Replace" }).click();
   await captureScreen(page, "restore-preview");
 });

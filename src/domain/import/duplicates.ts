@@ -10,7 +10,7 @@ type EntryValues = EntryRow["values"];
 const PORT_PATTERN = /:\d+(?=[/?#]|$)/;
 
 /** Entries can be duplicates only when their keys are equal. Exporters title the same login differently. */
-function getEntryKey({ type, title, username, password, urls, notes, fields }: EntryValues): string {
+export function getEntryKey({ type, title, username, password, urls, notes, fields }: EntryValues): string {
   if (type !== "login")
     return [type, title, password, notes, ...Object.values(fields).filter(Boolean).sort()].join("\n");
   const [url] = urls;
@@ -19,7 +19,7 @@ function getEntryKey({ type, title, username, password, urls, notes, fields }: E
   return [type, username, password, site].join("\n");
 }
 
-function getSubscriptionKey({ name, amount, currency, cycle }: SubscriptionRow["values"]): string {
+export function getSubscriptionKey({ name, amount, currency, cycle }: SubscriptionRow["values"]): string {
   return [foldText(name), Number(amount), currency, cycle].join("\n");
 }
 

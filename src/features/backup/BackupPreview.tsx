@@ -17,6 +17,8 @@ import { ScreenLayout } from "@/ui/ScreenLayout";
 import { SegmentedControl } from "@/ui/SegmentedControl";
 import { useToast } from "@/ui/toast";
 
+import { MergeSummary } from "./MergeSummary";
+
 const COUNT_NAMES = ["entries", "subscriptions", "trashedItems", "earlierVersions"] as const;
 const RESTORE_MODES: RestoreMode[] = ["merge", "replace"];
 
@@ -76,6 +78,7 @@ export function BackupPreview({ openedBackup }: { openedBackup: Backup }): React
             onChange={setMode}
           />
           <Paragraph>{t(`backup.restore.${mode}Note`)}</Paragraph>
+          {mode === "merge" && !isRestoring && <MergeSummary backup={openedBackup} />}
         </>
       )}
       {isConfirming && (
