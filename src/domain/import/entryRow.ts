@@ -107,6 +107,7 @@ export function createEntryRow(rowNumber: number, cells: EntryCell[]): EntryRow 
   const fields = takeTemplateFields(pool, type);
   if ([username, password, fields.cardNumber].some((value) => value && ALTERED_VALUE_PATTERN.test(value)))
     warnings.push("alteredValue");
+  if (pool.takeParsedValue("reprompt", parseBoolean)) warnings.push("reprompt");
   const title =
     pool.takeValue("title").trim() ||
     (urls[0] ? getSiteName(urls[0]) : (fields.cardholderName ?? fields.fullName ?? fields.ssid ?? username));

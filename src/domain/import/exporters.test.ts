@@ -36,6 +36,11 @@ test.each([
     { urls: ["https://a.example", "b.example", "https://c.example"] },
   ],
   [
+    "Bitwarden: a master password re-prompt gives a warning",
+    [BITWARDEN_HEADER, ",,login,Alder,,,1,,mia,pw,"],
+    { warnings: ["reprompt"], customFields: [] },
+  ],
+  [
     "Bitwarden: folder, favorite and field lines carry over",
     [BITWARDEN_HEADER, 'Work/Mail,1,login,Alder,,"Branch: North: 2\nPIN: 4821",0,,mia,pw,'],
     {

@@ -84,7 +84,9 @@ export const ENTRY_ALIASES = {
   documentNumber: "document number, id number, passport number, license number, ssn, social security number",
 
   /** Kept as a custom field only when it is true. */
-  flag: "archived, reprompt",
+  flag: "archived",
+  /** Bitwarden asks for the master password before it shows such an entry. */
+  reprompt: "reprompt",
   /** Kept as a custom field unless the exporter generated it. */
   identifier: "id, uid",
   /** The exporter's own bookkeeping, which holds nothing that the user entered. */

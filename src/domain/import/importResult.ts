@@ -44,6 +44,8 @@ export type SkipReason = (typeof MALFORMED_REASONS)[number] | "deleted" | "notAn
 export interface SkippedRow {
   rowNumber: number;
   reason: SkipReason;
+  /** The name of a subscription. */
+  name?: string;
   /** The rejected cell of a subscription. Never a secret. */
   value?: string;
 }
@@ -62,7 +64,8 @@ export type RowWarning =
   | "encodedPassword"
   | "invalidTotp"
   | "mergedRows"
-  | "passkey";
+  | "passkey"
+  | "reprompt";
 
 interface RowBase {
   rowNumber: number;

@@ -67,13 +67,14 @@ export function createSubscriptionRow(
   { today, dateOrder, decimalSeparator, homeCurrency, amountLabels }: SubscriptionConventions,
 ): SubscriptionRow | SkippedRow {
   const pool = new CellPool(cells.filter((cell) => cell.column.field === "notes" || !isBlank(cell.value)));
+  const name = pool.takeValue("name").trim();
   const skipRow = (reason: SkipReason, value: string): SkippedRow => ({
     rowNumber,
     reason,
+    name,
     value: value.trim(),
   });
 
-  const name = pool.takeValue("name").trim();
   if (!name) return { rowNumber, reason: "missingName" };
 
   const isTotalRow = TOTAL_NAME_PATTERN.test(foldText(name)) && !pool.hasAnyField(["cycle", ...DATE_FIELDS]);
@@ -86,7 +87,7 @@ export function createSubscriptionRow(
     pool.takeCell("amount", ({ column }) =>
       chargedCycles.includes(amountLabels.get(column.label)?.cycle ?? null),
     ) ?? pool.takeCell("amount");
-  if (!amountCell) return { rowNumber, reason: "missingAmount" };
+  if (!amountCell) return { rowNumber, reason: "missingAmount", name };
   const amountText = amountCell.value;
   const amountLabel = amountLabels.get(amountCell.column.label);
   const price = readPrice(amountText);

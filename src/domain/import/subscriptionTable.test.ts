@@ -184,7 +184,7 @@ test.each([
 ])("under %s, the cells %s are reported as %s", async (labels, cells, reason, value) => {
   const { skippedRows } = await parseLines([`Name,${labels}`, `Alder,${cells}`]);
 
-  expect(skippedRows).toEqual([{ rowNumber: 2, reason, value }]);
+  expect(skippedRows).toEqual([{ rowNumber: 2, reason, name: "Alder", value }]);
 });
 
 test.each([

@@ -78,11 +78,15 @@ export function PreviewCounts({ preview, addedCount, addedTitle }: PreviewCounts
   const { t } = useTranslation();
   const { newRows, duplicateCount, skippedRows } = preview;
 
-  function renderSkippedRow({ rowNumber, reason, value = "" }: SkippedRow): ReactNode {
+  function renderSkippedRow({ rowNumber, reason, name, value = "" }: SkippedRow): ReactNode {
     return (
       <ListRow
         key={rowNumber}
-        title={t("import.rows.number", { number: rowNumber })}
+        title={
+          name
+            ? t("import.rows.named", { number: rowNumber, name: name.slice(0, MAX_QUOTED_VALUE_LENGTH) })
+            : t("import.rows.number", { number: rowNumber })
+        }
         subtitle={t(`import.skipReasons.${reason}`, { value: value.slice(0, MAX_QUOTED_VALUE_LENGTH) })}
       />
     );
