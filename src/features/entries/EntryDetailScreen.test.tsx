@@ -63,6 +63,14 @@ test("the password's age is shown", async () => {
   expect(screen.getByText("Changed 12 days ago")).toBeOnTheScreen();
 });
 
+test("a password that was never changed shows when it was added", async () => {
+  const createdAt = new Date(2026, 2, 5).getTime();
+
+  await openDetail({ password: "lantern", createdAt, passwordChangedAt: createdAt });
+
+  expect(screen.getByText("Added Mar 5, 2026")).toBeOnTheScreen();
+});
+
 test("a website without a scheme opens over HTTPS", async () => {
   const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
   await openDetail({ urls: ["example.com/login"] });
