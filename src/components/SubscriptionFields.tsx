@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import type { Category } from "@/domain/category";
 import type { Entry } from "@/domain/entries/entry";
+import { getEntrySummary } from "@/domain/entries/entrySummary";
 import { isTrashed } from "@/domain/itemBase";
 import { getPriceOn, listPricePeriods } from "@/domain/subscriptions/prices";
 import { getSubscriptionStatus } from "@/domain/subscriptions/status";
@@ -36,6 +37,7 @@ function LinkRow({ title, entryId, onOpenEntry }: LinkRowProps): ReactNode {
   return (
     <ListRow
       title={title}
+      subtitle={getEntrySummary(entry)}
       value={entry.title}
       hasChevron={Boolean(onOpenEntry)}
       onPress={onOpenEntry && (() => onOpenEntry(entryId))}

@@ -6,8 +6,9 @@ const MAX_INCREMENTAL_CHANGE_COUNT = 100;
 
 // Intl.Collator is avoided: on Hermes each comparison is a call into the platform's ICU.
 function getSortKey(item: Item): string {
+  const username = item.kind === "entry" ? item.username.toLowerCase() : "";
   // A template literal would give a rope, which is slower to hash and compare than a flat string.
-  return [foldText(getItemName(item)), item.id].join("\0");
+  return [foldText(getItemName(item)), username, item.id].join("\0");
 }
 
 function sortItemsByName<Element extends Item>(items: Element[]): Element[] {

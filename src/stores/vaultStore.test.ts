@@ -29,6 +29,19 @@ test("entries stay sorted, ignoring case and accents, after a rename", async () 
   expect(listTitles(stores.vault)).toEqual(["apple", "Émile", "Forum", "zoo"]);
 });
 
+test("logins with one title are sorted by username", async () => {
+  const { stores } = await createTestVault({
+    items: ["mia", "Zoe", "alex", "kim"].map((username) => buildEntry({ title: "Mail", username })),
+  });
+
+  expect(stores.vault.getState().entries.map(({ username }) => username)).toEqual([
+    "alex",
+    "kim",
+    "mia",
+    "Zoe",
+  ]);
+});
+
 test("each change adds a version", async () => {
   const { stores } = await createTestVault({ items: [entry] });
 

@@ -27,6 +27,29 @@ describe("links", () => {
     expect(screen.getByRole("heading", { name: "Netflix" })).toBeOnTheScreen();
   });
 
+  test("the link names the login's account", async () => {
+    await openSubscriptions([login, netflix]);
+
+    await pressButton(/Netflix/);
+
+    expect(screen.getByRole("button", { name: /Linked login/ })).toHaveTextContent(/alex@example.com/);
+  });
+
+  test("the login picker lists the logins that match the name first", async () => {
+    await openSubscriptions([
+      login,
+      buildEntry({ title: "Bank account" }),
+      buildSubscription({ name: "Netflix" }),
+    ]);
+    await pressButton(/Renews in/);
+    await pressButton("Edit");
+
+    await pressButton(/Linked login/);
+
+    const titles = screen.getAllByText(/^\w+ account$/).map((element) => element.props.children);
+    expect(titles).toEqual(["Family account", "Bank account"]);
+  });
+
   test("deleting a billed login says so and shows the link as removed", async () => {
     await openSubscriptions([login, netflix]);
     await pressButton(/Netflix/);

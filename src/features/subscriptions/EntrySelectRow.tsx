@@ -5,6 +5,8 @@ import { useStore } from "zustand";
 
 import { EntryPickerSheet } from "@/components/EntryPickerSheet";
 import type { EntryType } from "@/domain/entries/entry";
+import { getEntrySummary } from "@/domain/entries/entrySummary";
+import { searchEntries } from "@/domain/entries/search";
 import { useStores } from "@/hooks/appContext";
 import { Button } from "@/ui/Button";
 import { Icon } from "@/ui/Icon";
@@ -15,16 +17,28 @@ import { useLinkedEntry } from "./useLinkedEntry";
 interface EntrySelectRowProps {
   title: string;
   entryType: EntryType;
+  /** Entries that match this query are listed first. */
+  suggestionQuery?: string;
   value: string | null;
   onChange: (entryId: string | null) => void;
 }
 
-export function EntrySelectRow({ title, entryType, value, onChange }: EntrySelectRowProps): ReactNode {
+export function EntrySelectRow({
+  title,
+  entryType,
+  suggestionQuery = "",
+  value,
+  onChange,
+}: EntrySelectRowProps): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const selectedEntry = useLinkedEntry(value);
   const entries = useStore(useStores().vault, (state) => state.entries);
-  const options = useMemo(() => entries.filter((entry) => entry.type === entryType), [entries, entryType]);
+  const options = useMemo(() => {
+    if (!isOpen) return [];
+    const orderedEntries = new Set([...searchEntries(entries, suggestionQuery), ...entries]);
+    return [...orderedEntries].filter((entry) => entry.type === entryType);
+  }, [isOpen, entries, entryType, suggestionQuery]);
 
   function removeLink(): void {
     setIsOpen(false);
@@ -35,6 +49,7 @@ export function EntrySelectRow({ title, entryType, value, onChange }: EntrySelec
     <>
       <ListRow
         title={title}
+        subtitle={selectedEntry ? getEntrySummary(selectedEntry) : undefined}
         value={selectedEntry?.title ?? t(value ? "subscriptions.linkRemoved" : "entries.notSet")}
         trailing={<Icon icon={ChevronsUpDownIcon} color="secondaryText" size={16} />}
         onPress={() => setIsOpen(true)}

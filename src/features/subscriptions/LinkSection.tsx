@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { useController, useFormContext } from "react-hook-form";
+import { useController, useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { CategorySelectRow } from "@/components/CategorySelectRow";
@@ -14,6 +14,7 @@ export function LinkSection(): ReactNode {
   const { field: category } = useController({ control, name: "categoryId" });
   const { field: login } = useController({ control, name: "linkedEntryId" });
   const { field: card } = useController({ control, name: "paymentCardId" });
+  const name = useWatch({ control, name: "name" });
   return (
     <Section footnote={t("subscriptions.editor.loginFootnote")}>
       <CategorySelectRow itemKind="subscription" value={category.value} onChange={category.onChange} />
@@ -26,6 +27,7 @@ export function LinkSection(): ReactNode {
       <EntrySelectRow
         title={t("subscriptions.fields.linkedEntryId")}
         entryType="login"
+        suggestionQuery={name}
         value={login.value}
         onChange={login.onChange}
       />
