@@ -24,6 +24,7 @@ test.each([
   { notes: "first line\nneedle" },
   { type: "wifi", fields: { ssid: "Needle-5G" } },
   { customFields: [{ name: "Member", value: "needle", isHidden: false }] },
+  { customFields: [{ name: "Needle key", value: "4821", isHidden: true }] },
 ])("a query finds %j", (values) => {
   expect(searchTitles([values], "needle")).toEqual(["Example"]);
 });

@@ -22,10 +22,11 @@ let indexedEntries = new WeakMap<Entry, IndexedEntry>();
 /** Spares each keystroke a lookup per entry. */
 let indexedLists = new WeakMap<Entry[], IndexedEntry[]>();
 
-/** Secret and hidden fields are never searched. */
+/** The values of secret and hidden fields are never searched. */
 function listDetails(entry: Entry): string[] {
   const details = [entry.username].concat(entry.urls);
-  for (const { value, isHidden } of entry.customFields) {
+  for (const { name, value, isHidden } of entry.customFields) {
+    details.push(name);
     if (!isHidden) details.push(value);
   }
   if (entry.type === "login") return details;
