@@ -26,8 +26,8 @@ export function Text({ variant = "body", color, isCentered, style, ...props }: T
     <NativeText
       style={[
         getTextStyle(variant, textScale),
-        { color: colors[color ?? defaultColor] },
-        isCentered && { textAlign: "center" },
+        // The default alignment would move a right-to-left title away from the rest of its row.
+        { color: colors[color ?? defaultColor], textAlign: isCentered ? "center" : "left" },
         style,
       ]}
       {...props}
