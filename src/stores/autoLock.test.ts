@@ -1,5 +1,7 @@
 import { advanceClock, createTestVault, TEST_PIN } from "@tests/support/testVault";
 
+afterEach(() => jest.useRealTimers());
+
 async function createVaultWithAutoLock(autoLockSec) {
   let uptimeMs = 0;
   const { services, stores } = await createTestVault({ services: { getUptimeMs: () => uptimeMs } });
@@ -74,4 +76,46 @@ test("setting the wall clock back does not delay auto-lock", async () => {
   await app.simulateBackground(60_000);
 
   expect(app.getStatus()).toBe("locked");
+});
+
+describe("the lock timer", () => {
+  async function createBackgroundVault() {
+    const { services, stores } = await createTestVault();
+    await stores.session.setAutoLockSec(60);
+    // Locked for the switch, because a fake clearTimeout cannot cancel the stores' real timers.
+    stores.session.lockVault();
+    jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
+    await stores.session.submitPin(TEST_PIN);
+    services.appLifecycle.setVisibility("background");
+    return stores;
+  }
+
+  test("locks the vault while the app stays in the background", async () => {
+    const { session } = await createBackgroundVault();
+
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(session.getState().status).toBe("locked");
+  });
+
+  test("is cancelled by a lock", async () => {
+    const { session } = await createBackgroundVault();
+
+    session.lockVault();
+
+    expect(jest.getTimerCount()).toBe(0);
+  });
+
+  test("keeps its deadline when an unlock completes in the background", async () => {
+    const { session } = await createBackgroundVault();
+    session.lockVault();
+    await jest.advanceTimersByTimeAsync(20_000);
+    await session.submitPin(TEST_PIN);
+
+    await jest.advanceTimersByTimeAsync(39_000);
+    expect(session.getState().status).toBe("unlocked");
+
+    await jest.advanceTimersByTimeAsync(1000);
+    expect(session.getState().status).toBe("locked");
+  });
 });

@@ -17,34 +17,35 @@ export interface AutoLock {
   isLockedByUser: () => boolean;
 }
 
-interface BackgroundPeriod {
-  /** In uptime, because whoever holds the phone can set the wall clock back. */
-  deadlineMs: number;
-  timer: ReturnType<typeof setTimeout>;
-}
-
 export function createAutoLock(session: SessionStore, { appLifecycle, getUptimeMs }: Services): AutoLock {
   let openDialogCount = 0;
-  let backgroundPeriod: BackgroundPeriod | null = null;
+  // Null in the foreground. In uptime, because whoever holds the phone can set the wall clock back.
+  let deadlineMs: number | null = null;
+  let lockTimer: ReturnType<typeof setTimeout> | undefined;
   let isLockedByUser = false;
 
   function lockIfExpired(): void {
-    if (backgroundPeriod && getUptimeMs() >= backgroundPeriod.deadlineMs) session.lockVault();
+    if (deadlineMs !== null && getUptimeMs() >= deadlineMs) session.lockVault();
   }
 
-  function startBackgroundPeriod(): BackgroundPeriod {
-    const timeoutMs = Math.max(
+  function getTimeoutMs(): number {
+    return Math.max(
       session.getState().autoLockSec * 1000,
       openDialogCount > 0 ? SYSTEM_DIALOG_TIMEOUT_MS : 0,
     );
-    // The timer fires only if the system keeps JavaScript running; the check on return covers the rest.
-    const timer = setTimeout(session.lockVault, timeoutMs);
-    return { deadlineMs: getUptimeMs() + timeoutMs, timer };
+  }
+
+  /** The timer fires only if the system keeps JavaScript running; the check on return covers the rest. */
+  function updateLockTimer(): void {
+    clearTimeout(lockTimer);
+    if (deadlineMs === null || session.getState().status !== "unlocked") return;
+    lockTimer = setTimeout(session.lockVault, Math.max(deadlineMs - getUptimeMs(), 0));
   }
 
   session.subscribe((state, previousState) => {
     if (state.status === previousState.status) return;
-    isLockedByUser = previousState.status === "unlocked" && !backgroundPeriod;
+    isLockedByUser = previousState.status === "unlocked" && deadlineMs === null;
+    updateLockTimer();
     // An unlock can complete after the app has left the foreground. The other listeners see it first.
     if (state.status === "unlocked") queueMicrotask(lockIfExpired);
   });
@@ -52,13 +53,11 @@ export function createAutoLock(session: SessionStore, { appLifecycle, getUptimeM
   appLifecycle.subscribe((visibility) => {
     if (visibility === "background") {
       isLockedByUser = false;
-      backgroundPeriod ??= startBackgroundPeriod();
+      deadlineMs ??= getUptimeMs() + getTimeoutMs();
     }
     lockIfExpired();
-    if (visibility === "active") {
-      clearTimeout(backgroundPeriod?.timer);
-      backgroundPeriod = null;
-    }
+    if (visibility === "active") deadlineMs = null;
+    updateLockTimer();
   });
 
   return {
