@@ -7,6 +7,11 @@ export function createMemoryClipboard(): TextClipboard {
   return { readText: async () => text, writeText: async (value) => void (text = value) };
 }
 
+/** Lets Node exit while `timer` is pending. In a browser, `timer` is a number. */
+function unrefTimer(timer: NodeJS.Timeout | number): void {
+  if (typeof timer === "object") timer.unref();
+}
+
 /** Expires secrets with a timer, where a phone uses the system's own expiry. */
 export function createFakeClipboard(textClipboard: TextClipboard): Clipboard {
   let expiryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -16,6 +21,7 @@ export function createFakeClipboard(textClipboard: TextClipboard): Clipboard {
       clearTimeout(expiryTimer);
       // A browser refuses the write while its tab has no focus.
       expiryTimer = setTimeout(() => void textClipboard.writeText("").catch(() => undefined), expiryMs);
+      unrefTimer(expiryTimer);
     },
     readText: () => textClipboard.readText(),
   };
