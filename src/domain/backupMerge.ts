@@ -5,7 +5,7 @@ import { isTrashed } from "./itemBase";
 export interface MergeCounts {
   /** Items that the vault lacks. */
   added: number;
-  /** Items that the vault has under another id, as after importing one file on two phones. */
+  /** Items of which the vault has a similar copy under another id. */
   duplicated: number;
   /** Items that were moved to the trash after the backup. */
   stillTrashed: number;
@@ -19,7 +19,10 @@ function getContentKey(item: Item): string {
 /** Counts what a merge would do with the untrashed entries and subscriptions among `backupItems`. */
 export function countMergeEffects(backupItems: Item[], vaultItems: Item[]): MergeCounts {
   const vaultItemsById = new Map(vaultItems.map((item) => [item.id, item]));
-  const contentKeys = new Set(vaultItems.filter((item) => !isTrashed(item)).map(getContentKey));
+  const backupIds = new Set(backupItems.map((item) => item.id));
+  const contentKeys = new Set(
+    vaultItems.filter((item) => !isTrashed(item) && !backupIds.has(item.id)).map(getContentKey),
+  );
   const counts = { added: 0, duplicated: 0, stillTrashed: 0 };
   for (const item of backupItems) {
     if (item.kind === "category" || isTrashed(item)) continue;

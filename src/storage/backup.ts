@@ -3,6 +3,7 @@ import { dequal } from "dequal/lite";
 import { decryptBackupFile, encryptBackupFile, type FrameListener } from "@/crypto/backupFile";
 import type { Item } from "@/domain/item";
 import { isTrashed } from "@/domain/itemBase";
+import { findRedundantCopyIds } from "@/domain/redundantCopies";
 import type { Cryptography } from "@/services/cryptography";
 
 import { saveCategoryMerge } from "./categoryMerge";
@@ -52,6 +53,15 @@ export function listBackupItems(backup: Backup): Item[] {
     if (!current || compareRecords(current, record) < 0) currentRecords.set(record.item.id, record);
   }
   return Array.from(currentRecords.values(), (record) => record.item);
+}
+
+/** Returns the part of `backup` that a merge into `vaultItems` uses. */
+export function omitRedundantCopies(backup: Backup, vaultItems: Item[]): Backup {
+  const redundantIds = findRedundantCopyIds(
+    backup.records.map((record) => record.item),
+    vaultItems,
+  );
+  return { ...backup, records: backup.records.filter((record) => !redundantIds.has(record.item.id)) };
 }
 
 export function countBackupContents(
@@ -121,7 +131,8 @@ export async function restoreRecords(
   backup: Backup,
   { mode, createUuid, onProgress }: RestoreOptions,
 ): Promise<void> {
-  await transaction.mergeRecords(await replaceDeletedIds(transaction, backup.records, createUuid), {
+  const { records } = mode === "merge" ? omitRedundantCopies(backup, transaction.listItems()) : backup;
+  await transaction.mergeRecords(await replaceDeletedIds(transaction, records, createUuid), {
     shouldUpload: true,
     onProgress,
   });

@@ -136,3 +136,60 @@ test("backup then restore is an identity on every record", async () => {
     { seed: 1, numRuns: 10 },
   );
 });
+
+describe("merging the backup of a phone that imported the same file", () => {
+  function buildImportedItems(createdAt) {
+    const category = buildCategory({ name: "Work", createdAt });
+    const login = buildEntry({
+      title: "Bank",
+      categoryId: category.id,
+      createdAt,
+      passwordChangedAt: createdAt,
+    });
+    return [login, category, buildSubscription({ name: "Gym", createdAt })];
+  }
+
+  async function mergeBackup(editOtherVault = async (_vault, _login) => {}) {
+    const otherItems = buildImportedItems(1000);
+    const otherPhone = await createTestVault({ items: otherItems });
+    await editOtherVault(otherPhone.stores.vault, otherItems[0]);
+    const { stores } = await createTestVault({ items: buildImportedItems(2000) });
+    await stores.backup.restoreBackup(await createAndOpenBackup(otherPhone.stores), "merge");
+    return stores.vault.getState();
+  }
+
+  test("adds no second copies", async () => {
+    const { entries, subscriptions, categories } = await mergeBackup();
+
+    expect([entries.length, subscriptions.length, categories.length]).toEqual([1, 1, 1]);
+  });
+
+  test("adds a copy that has history", async () => {
+    const { entries } = await mergeBackup(async (vault, login) => {
+      await vault.updateItems([login.id], { password: "only in the history" });
+      await vault.updateItems([login.id], { password: login.password });
+    });
+
+    expect(entries).toHaveLength(2);
+  });
+
+  test("adds a copy that a subscription links to", async () => {
+    const { entries } = await mergeBackup((vault, login) =>
+      vault.saveItems([buildSubscription({ linkedEntryId: login.id })]),
+    );
+
+    expect(entries).toHaveLength(2);
+  });
+
+  test.each([{ notes: "Branch 12" }, { favorite: true }, { categoryId: null }])(
+    "adds a copy that differs by %j",
+    async (changes) => {
+      const { entries } = await mergeBackup(async (vault, login) => {
+        await vault.deletePermanently([login.id]);
+        await vault.saveItems([{ ...login, ...changes, id: "another" }]);
+      });
+
+      expect(entries).toHaveLength(2);
+    },
+  );
+});

@@ -52,7 +52,7 @@ test("backup and restore", async ({ page }) => {
     const [trashedEntry, copiedEntry] = vault.getState().entries;
     await vault.moveToTrash([trashedEntry.id]);
     await vault.deletePermanently([copiedEntry.id]);
-    await vault.saveItems([{ ...copiedEntry, id: crypto.randomUUID() }]);
+    await vault.saveItems([{ ...copiedEntry, id: crypto.randomUUID(), notes: "A second copy" }]);
   });
   await fillInput(page, "Backup password", PASSWORD);
   await clickButton(page, "Open backup");

@@ -1,3 +1,4 @@
+import { groupByKey, takeMatch } from "../candidateGroups";
 import type { Entry } from "../entries/entry";
 import { foldText } from "../foldText";
 import type { Subscription } from "../subscriptions/subscription";
@@ -31,23 +32,6 @@ function containsValues(entry: Entry, values: EntryValues): boolean {
     values.urls.slice(values.type === "login" ? 1 : 0).every((url) => entry.urls.includes(url)) &&
     values.customFields.every(({ value }) => entry.customFields.some((field) => field.value === value))
   );
-}
-
-function groupByKey<Value>(values: Value[], getKey: (value: Value) => string): Map<string, Set<Value>> {
-  const groups = new Map<string, Set<Value>>();
-  for (const value of values) {
-    const key = getKey(value);
-    groups.set(key, (groups.get(key) ?? new Set<Value>()).add(value));
-  }
-  return groups;
-}
-
-/** Removes the first match from `candidates`, and returns whether there was one. */
-function takeMatch<Value>(candidates: Set<Value> | undefined, isMatch: (value: Value) => boolean): boolean {
-  for (const candidate of candidates ?? []) {
-    if (isMatch(candidate)) return candidates?.delete(candidate) ?? false;
-  }
-  return false;
 }
 
 /**

@@ -5,7 +5,7 @@ import { useStore } from "zustand";
 import { countMergeEffects } from "@/domain/backupMerge";
 import { useStores } from "@/hooks/appContext";
 import { useFormatLocale } from "@/hooks/useDateFormat";
-import { type Backup, listBackupItems } from "@/storage/backup";
+import { type Backup, listBackupItems, omitRedundantCopies } from "@/storage/backup";
 import { Card } from "@/ui/Card";
 import { ListRow } from "@/ui/ListRow";
 
@@ -14,11 +14,11 @@ const WARNING_NAMES = ["duplicated", "stillTrashed"] as const;
 export function MergeSummary({ backup }: { backup: Backup }): ReactNode {
   const { t } = useTranslation();
   const locale = useFormatLocale();
-  const { entries, subscriptions, trashedItems } = useStore(useStores().vault);
-  const counts = useMemo(
-    () => countMergeEffects(listBackupItems(backup), [...entries, ...subscriptions, ...trashedItems]),
-    [backup, entries, subscriptions, trashedItems],
-  );
+  const { entries, subscriptions, categories, trashedItems } = useStore(useStores().vault);
+  const counts = useMemo(() => {
+    const vaultItems = [...entries, ...subscriptions, ...categories, ...trashedItems];
+    return countMergeEffects(listBackupItems(omitRedundantCopies(backup, vaultItems)), vaultItems);
+  }, [backup, entries, subscriptions, categories, trashedItems]);
   return (
     <Card>
       <ListRow title={t("backup.restore.effects.added")} value={counts.added.toLocaleString(locale)} />
