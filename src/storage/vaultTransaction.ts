@@ -1,6 +1,6 @@
 import { dequal } from "dequal/lite";
 
-import type { Item } from "@/domain/item";
+import { applyItemChanges, type Item, type ItemChanges } from "@/domain/item";
 import type { Cryptography } from "@/services/cryptography";
 import type { SqlConnection } from "@/services/sqlConnection";
 
@@ -106,6 +106,12 @@ export class VaultTransaction {
       false,
     );
     await this.storeRecords(records, { shouldUpload: true, onProgress });
+  }
+
+  /** Skips the ids of items that no longer exist. */
+  updateItems(itemIds: string[], changes: ItemChanges): Promise<void> {
+    const items = itemIds.flatMap((itemId) => this.getCurrentRecord(itemId)?.item ?? []);
+    return this.saveItems(items.map((item) => applyItemChanges(item, changes, Date.now())));
   }
 
   /** Writes tombstones oldest first, so that a partial upload never makes an old version current elsewhere. */

@@ -46,7 +46,7 @@ export function createStores(services: Services): Stores {
     siteIcons: createSiteIconStore(services, coreStores),
     suggestions: createSuggestionStore(services, coreStores),
     sync,
-    trash: createTrashStore(coreStores, sync),
+    trash: createTrashStore(services, coreStores, sync),
   };
 }
 

@@ -10,10 +10,11 @@ import { createTrashStore } from "./trashStore";
 /** A vault with `items` and a sync state that the test controls. */
 async function createTrashFixture(items) {
   advanceClock(0);
-  const stores = createCoreStores(createNodeServices());
+  const services = createNodeServices();
+  const stores = createCoreStores(services);
   const { session, vault } = stores;
   const sync = createStore(() => ({ canPurgeTrash: true }));
-  const trash = createTrashStore(stores, sync);
+  const trash = createTrashStore(services, stores, sync);
   await session.createVault(TEST_PIN);
   await vault.saveItems(items);
 

@@ -3,6 +3,8 @@ import { createStore } from "zustand/vanilla";
 
 import type { Item } from "@/domain/item";
 import { countRemainingDays, type FirstSeenTimes, updateFirstSeenTimes } from "@/domain/trash";
+import type { Services } from "@/services";
+import { saveCategoryMerge } from "@/storage/categoryMerge";
 import type { VaultTransaction } from "@/storage/vaultTransaction";
 
 import type { CoreStores } from "./coreStores";
@@ -19,6 +21,8 @@ interface TrashState {
 export interface TrashStore extends ReadonlyStore<TrashState> {
   /** Deletes trashed `items` permanently, with their history. */
   deleteItems: (items: Item[]) => Promise<void>;
+  /** Restored categories of the same name become one. */
+  restoreItems: (items: Item[]) => Promise<void>;
 }
 
 const LOCKED_STATE: TrashState = { firstSeenTimes: {} };
@@ -52,7 +56,11 @@ async function deleteExpiredItems(transaction: VaultTransaction, trashedItems: I
 }
 
 /** Tracks how long each item has been in the trash, and purges expired items after unlock. */
-export function createTrashStore({ session, vault }: CoreStores, sync: SyncStore): TrashStore {
+export function createTrashStore(
+  { cryptography }: Services,
+  { session, vault }: CoreStores,
+  sync: SyncStore,
+): TrashStore {
   const store = createStore(() => LOCKED_STATE);
 
   session.addUnlockedEffect((openVault) => {
@@ -96,5 +104,15 @@ export function createTrashStore({ session, vault }: CoreStores, sync: SyncStore
     await session.getVault().runTransaction((transaction) => deleteUnchangedItems(transaction, items));
   }
 
-  return { ...store, deleteItems };
+  async function restoreItems(items: Item[]): Promise<void> {
+    await session.getVault().runTransaction(async (transaction) => {
+      await transaction.updateItems(
+        items.map((item) => item.id),
+        { deletedAt: null },
+      );
+      await saveCategoryMerge(transaction, cryptography.createUuid);
+    });
+  }
+
+  return { ...store, deleteItems, restoreItems };
 }

@@ -2,7 +2,7 @@ import { createStore } from "zustand/vanilla";
 
 import type { Category } from "@/domain/category";
 import type { Entry } from "@/domain/entries/entry";
-import { applyItemChanges, type Item, type ItemChanges } from "@/domain/item";
+import type { Item, ItemChanges } from "@/domain/item";
 import { isTrashed } from "@/domain/itemBase";
 import { updateSortedItems } from "@/domain/sortedItems";
 import type { Subscription } from "@/domain/subscriptions/subscription";
@@ -89,10 +89,7 @@ export function createVaultStore(session: SessionStore): VaultStore {
   });
 
   async function updateItems(itemIds: string[], changes: ItemChanges): Promise<void> {
-    await session.getVault().runTransaction((transaction) => {
-      const items = itemIds.flatMap((itemId) => transaction.getCurrentRecord(itemId)?.item ?? []);
-      return transaction.saveItems(items.map((item) => applyItemChanges(item, changes, Date.now())));
-    });
+    await session.getVault().runTransaction((transaction) => transaction.updateItems(itemIds, changes));
   }
 
   return {

@@ -50,6 +50,17 @@ describe("trash", () => {
     expect([entries.length, subscriptions.length, trashedItems.length]).toEqual([1, 1, 0]);
   });
 
+  test("Restore all leaves one category of each name", async () => {
+    const { stores } = await renderApp({
+      items: [buildCategory({ name: "Work", ...TRASHED }), buildCategory({ name: "Work", ...TRASHED })],
+    });
+    await openTrash();
+
+    await pressButton("Restore all");
+
+    expect(stores.vault.getState().categories).toMatchObject([{ name: "Work" }]);
+  });
+
   test("deleting a login names the subscription that is still billed", async () => {
     const entry = buildEntry({ title: "Netflix login" });
     await renderApp({

@@ -54,7 +54,7 @@ export function TrashScreen({ navigation }: ScreenProps<"Trash">): ReactNode {
   });
 
   const [restoreAllItems, isRestoringAll] = useAsyncAction(async () => {
-    await vault.restoreFromTrash(items.map((item) => item.id));
+    await trash.restoreItems(items);
     showToast(t("trash.restoredAll"));
   });
 
