@@ -21,6 +21,8 @@ import { SwitchRow } from "@/ui/SwitchRow";
 
 const KINDS = ["entry", "subscription"] as const;
 const MAX_SAMPLE_LENGTH = 40;
+/** These can hold a secret, `username` when the suggested mapping has swapped it with the password. */
+const FIELDS_WITHOUT_SAMPLE = new Set<MappedField>(["username", "password", "totp", "notes"]);
 
 interface ColumnMappingStepProps {
   samples: ColumnSample[];
@@ -51,7 +53,7 @@ export function ColumnMappingStep({
   ];
 
   function getSampleText(field: MappedField): string | undefined {
-    if (field === "password" || field === "totp") return undefined;
+    if (FIELDS_WITHOUT_SAMPLE.has(field)) return undefined;
     return columnOptions.find((option) => option.value === columnIndexes[field])?.description;
   }
 
