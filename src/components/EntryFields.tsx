@@ -16,7 +16,6 @@ import {
 } from "@/domain/entries/entryFields";
 import { isIsoDate } from "@/domain/isoDate";
 import { getDisplayHost, parseSiteUrl } from "@/domain/siteUrl";
-import { getLocalDate } from "@/domain/subscriptions/calendarDate";
 import { useCopySecret } from "@/hooks/useCopySecret";
 import { useDateFormat } from "@/hooks/useDateFormat";
 import { Card } from "@/ui/Card";
@@ -40,7 +39,7 @@ function TextFieldRow({ entry, name }: { entry: Entry; name: TextFieldName }): R
   function formatPasswordAge(): string {
     // The password that an entry was created or imported with can be of any age.
     if (entry.passwordChangedAt === entry.createdAt)
-      return t("entries.passwordAge.added", { date: formatDate(getLocalDate(entry.createdAt)) });
+      return t("entries.passwordAge.added", { date: formatDate(entry.createdAt) });
     const dayCount = differenceInCalendarDays(now, entry.passwordChangedAt);
     return dayCount > 0 ? t("entries.passwordAge.days", { count: dayCount }) : t("entries.passwordAge.today");
   }

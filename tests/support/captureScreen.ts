@@ -58,9 +58,8 @@ async function saveSideBySide(page: Page, images: Buffer[], path: string) {
  * A toast or an error keeps the language in which it appeared, so `showMessage` repeats its cause in each variant.
  */
 export async function captureScreen(page: Page, name: string, showMessage?: () => Promise<void>) {
-  if (await page.getByRole("status").count())
-    // A toast from an earlier step is not part of this screen.
-    if (!showMessage) await expect(page.getByRole("status")).toBeHidden();
+  // A toast from an earlier step is not part of this screen.
+  if (!showMessage) await expect(page.getByRole("status")).toBeHidden();
   const initialSettings = await page.evaluate(() => globalThis.keydue.stores.settings.getState());
   const images = [];
   for (const variant of VARIANTS) {
