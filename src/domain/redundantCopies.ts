@@ -8,7 +8,7 @@ import type { Subscription } from "./subscriptions/subscription";
 
 type ContentItem = Entry | Subscription;
 
-/** These differ between two imports of one file. */
+/** These differ between two copies that were added separately. */
 const IGNORED_FIELDS = {
   id: null,
   createdAt: null,
@@ -32,6 +32,7 @@ function getCandidateKey(item: ContentItem): string {
  * backup they have no history and no links to them. `backupVersions` holds every version of every item.
  */
 export function findRedundantCopyIds(backupVersions: Item[], vaultItems: Item[]): Set<string> {
+  if (vaultItems.length === 0) return new Set();
   const versionsById = groupByKey(backupVersions, (item) => item.id);
   const vaultIds = new Set(vaultItems.map((item) => item.id));
   const linkedIds = new Set(

@@ -1,12 +1,13 @@
 import { dequal } from "dequal/lite";
 
 import { decryptBackupFile, encryptBackupFile, type FrameListener } from "@/crypto/backupFile";
+import { countMergeEffects, type MergeCounts } from "@/domain/backupMerge";
 import type { Item } from "@/domain/item";
 import { isTrashed } from "@/domain/itemBase";
 import { findRedundantCopyIds } from "@/domain/redundantCopies";
 import type { Cryptography } from "@/services/cryptography";
 
-import { saveCategoryMerge } from "./categoryMerge";
+import { isMergeRecord, saveCategoryMerge } from "./categoryMerge";
 import { compareRecords, type ItemRecord } from "./record";
 import { type ProgressListener, readStoredTypes } from "./recordRepository";
 import type { VaultTransaction } from "./vaultTransaction";
@@ -46,7 +47,7 @@ export async function decryptBackup(
 }
 
 /** Returns the newest state of each item in `backup`. */
-export function listBackupItems(backup: Backup): Item[] {
+function listBackupItems(backup: Backup): Item[] {
   const currentRecords = new Map<string, ItemRecord>();
   for (const record of backup.records) {
     const current = currentRecords.get(record.item.id);
@@ -56,12 +57,16 @@ export function listBackupItems(backup: Backup): Item[] {
 }
 
 /** Returns the part of `backup` that a merge into `vaultItems` uses. */
-export function omitRedundantCopies(backup: Backup, vaultItems: Item[]): Backup {
+function omitRedundantCopies(backup: Backup, vaultItems: Item[]): Backup {
   const redundantIds = findRedundantCopyIds(
     backup.records.map((record) => record.item),
     vaultItems,
   );
   return { ...backup, records: backup.records.filter((record) => !redundantIds.has(record.item.id)) };
+}
+
+export function previewMerge(backup: Backup, vaultItems: Item[]): MergeCounts {
+  return countMergeEffects(listBackupItems(omitRedundantCopies(backup, vaultItems)), vaultItems);
 }
 
 export function countBackupContents(
@@ -94,17 +99,21 @@ export async function readAllRecords(transaction: VaultTransaction): Promise<Ite
   return batches.flat();
 }
 
+/** The ids whose tombstone deletes `record`. A merge record is deleted with its parent. */
+function listDeletingIds(record: ItemRecord): string[] {
+  return isMergeRecord(record) && record.parentId ? [record.id, record.parentId] : [record.id];
+}
+
 /** A tombstone is final, so a permanently deleted record returns under a new id, or the id of its earlier return. */
 async function replaceDeletedIds(
   transaction: VaultTransaction,
   records: ItemRecord[],
   createUuid: () => string,
 ): Promise<ItemRecord[]> {
-  const storedTypes = await readStoredTypes(
-    transaction.sql,
-    records.map((record) => record.id),
+  const storedTypes = await readStoredTypes(transaction.sql, records.flatMap(listDeletingIds));
+  const deletedRecords = records.filter((record) =>
+    listDeletingIds(record).some((id) => storedTypes.get(id) === "tombstone"),
   );
-  const deletedRecords = records.filter((record) => storedTypes.get(record.id) === "tombstone");
   const histories = await transaction.readHistories(deletedRecords.map((record) => record.item.id));
   const newIds = new Map<string | null, string>(
     deletedRecords.map(({ id, item }) => [

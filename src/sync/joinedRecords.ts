@@ -1,4 +1,5 @@
 import type { Cryptography } from "@/services/cryptography";
+import { isMergeRecord } from "@/storage/categoryMerge";
 import { getRecordItemId, type VaultRecord } from "@/storage/record";
 import type { VaultTransaction } from "@/storage/vaultTransaction";
 
@@ -20,7 +21,10 @@ export function deleteJoinedRecordIds({ localData }: VaultTransaction): Promise<
   return localData.deleteValue(COLLECTION, KEY);
 }
 
-/** Saves and queues, under a new id, each stored record that one of `tombstones` is about to delete. */
+/**
+ * Saves and queues, under a new id, each stored record that one of `tombstones` is about to delete.
+ * That includes their items' merge records, which another phone would delete as orphans.
+ */
 export async function copyDeletedRecords(
   transaction: VaultTransaction,
   cryptography: Cryptography,
@@ -31,7 +35,7 @@ export async function copyDeletedRecords(
   const histories = await transaction.readHistories(tombstones.map(getRecordItemId));
   const copies = [...histories.values()]
     .flat()
-    .filter((record) => deletedIds.has(record.id))
+    .filter((record) => deletedIds.has(record.id) || isMergeRecord(record))
     .map((record) => ({ ...record, id: cryptography.createUuid() }));
   await transaction.mergeRecords(copies, { shouldUpload: true });
 }

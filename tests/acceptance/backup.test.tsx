@@ -1,9 +1,10 @@
 import { randomUUID } from "node:crypto";
 
 import { act, screen } from "@testing-library/react-native";
+import { buildEntry } from "@tests/support/builders";
 import { enterNewPin, enterPin } from "@tests/support/enterPin";
 import { fillField, pressButton, pressControl, renderApp, renderFreshApp } from "@tests/support/renderApp";
-import { readVaultContents } from "@tests/support/testVault";
+import { createTestVault, readVaultContents } from "@tests/support/testVault";
 
 import { createSampleItems } from "../../dev/sampleVault";
 
@@ -31,6 +32,12 @@ async function exportBackup() {
   return { file: services.files.sharedFiles[0], contents };
 }
 
+async function openPickedBackup(password) {
+  await pressButton("Choose backup file");
+  await fillField("Backup password", password);
+  await pressButton("Open backup");
+}
+
 async function reinstallAndOpenBackup(file, password) {
   const { services, stores } = await renderFreshApp();
   services.files.fileToPick = file;
@@ -38,9 +45,7 @@ async function reinstallAndOpenBackup(file, password) {
   await pressButton(/^Restore a backup/);
   await enterNewPin();
   await pressButton("Finish setup");
-  await pressButton("Choose backup file");
-  await fillField("Backup password", password);
-  await pressButton("Open backup");
+  await openPickedBackup(password);
   return stores;
 }
 
@@ -63,6 +68,27 @@ test("acceptance 11: a wrong backup password gives an error and an empty vault",
 
   expect(await screen.findByText(/^Can't open backup/)).toBeOnTheScreen();
   expect((await readVaultContents(stores)).records).toEqual([]);
+});
+
+test("the preview of a merge counts a differing copy but not an identical one", async () => {
+  const [identical, differing, missing] = ["Bank", "Mail", "Shop"].map((title) =>
+    buildEntry({ title, password: title }),
+  );
+  const otherPhone = await createTestVault({ items: [identical, differing, missing] });
+  const bytes = await otherPhone.stores.backup.createBackup(PASSWORD);
+  const { services, stores } = await renderApp({
+    items: [
+      { ...identical, id: randomUUID() },
+      { ...differing, id: randomUUID(), notes: "Edited" },
+    ],
+  });
+  services.files.fileToPick = { name: "other.keydue", bytes };
+  await act(async () => stores.routeRequests.requestRoute({ name: "RestoreBackup" }));
+
+  await openPickedBackup(PASSWORD);
+
+  await screen.findByText("New to this vault");
+  expect(screen.root).toHaveTextContent(/New to this vault1Will be in this vault twice1/);
 });
 
 test("a weak backup password is refused", async () => {

@@ -1,6 +1,12 @@
 import { buildCategory, buildEntry } from "@tests/support/builders";
 import { setUpFakeServer } from "@tests/support/fakeServer";
-import { createPairedPhone, createSyncedPhone, syncPhones } from "@tests/support/syncPhones";
+import {
+  createPairedPhone,
+  createPhone,
+  createSyncedPhone,
+  listTitles,
+  syncPhones,
+} from "@tests/support/syncPhones";
 import { advanceClock } from "@tests/support/testVault";
 
 setUpFakeServer();
@@ -90,5 +96,51 @@ describe("a merge that moves an entry while another phone is offline", () => {
     for (const { stores } of await syncAllPhones()) {
       expect(stores.vault.getItem(entry.id)).toMatchObject({ password: "edited after the merge" });
     }
+  });
+});
+
+describe("an entry whose only readable record is that of a merge", () => {
+  async function createOpenedBackup({ stores }) {
+    return stores.backup.openBackup(await stores.backup.createBackup("password"), "password");
+  }
+
+  async function mergeAndDamageHistory({ stores, services }) {
+    await stores.vault.saveItems([buildCategory({ name: "Work", createdAt: 1000 })]);
+    await stores.backup.restoreBackup({ createdAt: 0, settings: {}, records: [] }, "merge");
+    services.sqlite.exec(
+      "UPDATE records SET envelope = zeroblob(100) WHERE is_current = 0 AND is_tombstone = 0",
+    );
+  }
+
+  let phone;
+  let backup;
+
+  beforeEach(async () => {
+    const [category, entry] = buildCategorizedItems("Work", "Bank");
+    phone = await createPhone({ items: [category, entry] });
+    backup = await createOpenedBackup(phone);
+    await phone.stores.vault.deletePermanently([entry.id]);
+  });
+
+  test("is not deleted by the tombstones from before it was restored", async () => {
+    await phone.stores.backup.restoreBackup(backup, "merge");
+    await mergeAndDamageHistory(phone);
+
+    await phone.stores.sync.createCloudCopy("First phone");
+    await syncPhones(phone);
+    const secondPhone = await createPairedPhone(phone);
+    await syncPhones(secondPhone, phone);
+
+    expect([listTitles(phone), listTitles(secondPhone)]).toEqual([["Bank"], ["Bank"]]);
+  });
+
+  test("is restored into a vault that deleted it permanently", async () => {
+    const otherPhone = await createPhone();
+    await otherPhone.stores.backup.restoreBackup(backup, "merge");
+    await mergeAndDamageHistory(otherPhone);
+
+    await phone.stores.backup.restoreBackup(await createOpenedBackup(otherPhone), "merge");
+
+    expect(listTitles(phone)).toEqual(["Bank"]);
   });
 });

@@ -2,10 +2,9 @@ import { type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
-import { countMergeEffects } from "@/domain/backupMerge";
 import { useStores } from "@/hooks/appContext";
 import { useFormatLocale } from "@/hooks/useDateFormat";
-import { type Backup, listBackupItems, omitRedundantCopies } from "@/storage/backup";
+import { type Backup, previewMerge } from "@/storage/backup";
 import { Card } from "@/ui/Card";
 import { ListRow } from "@/ui/ListRow";
 
@@ -15,10 +14,10 @@ export function MergeSummary({ backup }: { backup: Backup }): ReactNode {
   const { t } = useTranslation();
   const locale = useFormatLocale();
   const { entries, subscriptions, categories, trashedItems } = useStore(useStores().vault);
-  const counts = useMemo(() => {
-    const vaultItems = [...entries, ...subscriptions, ...categories, ...trashedItems];
-    return countMergeEffects(listBackupItems(omitRedundantCopies(backup, vaultItems)), vaultItems);
-  }, [backup, entries, subscriptions, categories, trashedItems]);
+  const counts = useMemo(
+    () => previewMerge(backup, [...entries, ...subscriptions, ...categories, ...trashedItems]),
+    [backup, entries, subscriptions, categories, trashedItems],
+  );
   return (
     <Card>
       <ListRow title={t("backup.restore.effects.added")} value={counts.added.toLocaleString(locale)} />
