@@ -1,4 +1,4 @@
-// Usage: npm run freeze:formats -- tests/formats/fixtures/v2
+// Usage: npm run freeze:formats -- tests/formats/fixtures/v3
 // Writes the sample vault as this version stores it, and its backup. Tests open the files in every later version.
 import { mkdirSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";

@@ -3,8 +3,6 @@ import type { SqlConnection } from "@/services/sqlConnection";
 import { applyMigrations } from "./migrations";
 import { createTaskQueue } from "./taskQueue";
 
-const MAPPED_BYTE_COUNT = 256 * 1024 * 1024;
-
 export interface Database {
   /**
    * Runs `work` in a transaction, after all earlier ones. `onCommit` runs before the next one starts.
@@ -14,6 +12,8 @@ export interface Database {
     work: (sql: SqlConnection) => Promise<Result>,
     onCommit?: () => void,
   ) => Promise<Result>;
+  /** Rewrites the file. `secure_delete` zeroes a deleted row, but not the copies that page splits left of it. */
+  runVacuum: () => Promise<void>;
 }
 
 // expo-sqlite's own transaction helpers either capture unrelated queries or open a second connection.
@@ -44,8 +44,6 @@ export function createDatabase(openSqlConnection: () => Promise<SqlConnection>):
     await sql.execAsync(
       "PRAGMA secure_delete = ON; PRAGMA journal_mode = TRUNCATE; PRAGMA synchronous = FULL;",
     );
-    // History spreads the current rows over many pages, and each would otherwise cost unlock a system call.
-    await sql.execAsync(`PRAGMA mmap_size = ${MAPPED_BYTE_COUNT}`);
     await commitOrRollBack(sql, applyMigrations);
     return sql;
   }
@@ -58,5 +56,6 @@ export function createDatabase(openSqlConnection: () => Promise<SqlConnection>):
         onCommit?.();
         return result;
       }),
+    runVacuum: () => enqueueTask(async () => connection?.execAsync("VACUUM")),
   };
 }

@@ -11,7 +11,7 @@ export async function enqueueRecords(sql: SqlConnection, recordIds: string[]): P
 /** Queues every row in the order of writing, which keeps an item's tombstones oldest first. */
 export function enqueueAllRecords(sql: SqlConnection): Promise<void> {
   return sql.execAsync(
-    "DELETE FROM outbox; INSERT INTO outbox (record_id) SELECT id FROM records ORDER BY rowid;",
+    "DELETE FROM outbox; INSERT INTO outbox (record_id) SELECT id FROM records ORDER BY abs(position);",
   );
 }
 

@@ -56,11 +56,11 @@ async function readNewestReadableVersions(
 /** Reads in batches, so that the envelopes of a large vault are never all in memory. */
 async function decryptCurrentRows(sql: SqlConnection, cipher: RecordCipher): Promise<DecryptedRows> {
   const result: DecryptedRows = { records: [], damagedRecordIds: [] };
-  let rows: (RecordRow & { rowid: number })[] = [];
+  let rows: (RecordRow & { position: number })[] = [];
   do {
     rows = await sql.getAllAsync(
-      "SELECT rowid, id, envelope FROM records WHERE is_current = 1 AND rowid > ? ORDER BY rowid LIMIT ?",
-      [rows.at(-1)?.rowid ?? 0, READ_BATCH_SIZE],
+      "SELECT position, id, envelope FROM records WHERE position > ? ORDER BY position LIMIT ?",
+      [rows.at(-1)?.position ?? 0, READ_BATCH_SIZE],
     );
     const { records, damagedRecordIds } = decryptRows(cipher, rows);
     result.records.push(...records);
@@ -83,7 +83,7 @@ export async function readRecordsInWriteOrder(
   cipher: RecordCipher,
 ): Promise<ItemRecord[]> {
   const rows = await sql.getAllAsync<RecordRow>(
-    "SELECT id, envelope FROM records WHERE is_tombstone = 0 ORDER BY rowid",
+    "SELECT id, envelope FROM records WHERE is_tombstone = 0 ORDER BY abs(position)",
     [],
   );
   return decryptRows(cipher, rows).records;
@@ -147,16 +147,17 @@ export async function writeRecords(
   for (let offset = 0; offset < records.length; offset += WRITE_BATCH_SIZE) {
     const batch = records.slice(offset, offset + WRITE_BATCH_SIZE);
     await sql.runAsync(
-      `INSERT OR REPLACE INTO records (id, item_id, is_current, is_tombstone, envelope)
-       VALUES ${batch.map(() => "(?, ?, ?, ?, ?)").join()}`,
+      `INSERT OR REPLACE INTO records (id, item_id, is_tombstone, envelope)
+       VALUES ${batch.map(() => "(?, ?, ?, ?)").join()}`,
       batch.flatMap((record) => [
         record.id,
         getRecordItemId(record),
-        Number(isCurrent(record)),
         Number(!record.item),
         cipher.encryptRecord(record),
       ]),
     );
+    const supersededIds = batch.filter((record) => !isCurrent(record)).map((record) => record.id);
+    await setCurrentFlags(sql, supersededIds, false);
     onProgress?.(offset + batch.length, records.length);
   }
 }
@@ -166,8 +167,9 @@ export async function setCurrentFlags(
   recordIds: string[],
   isCurrent: boolean,
 ): Promise<void> {
-  await sql.runAsync(`UPDATE records SET is_current = ? WHERE id ${IN_JSON_LIST}`, [
-    Number(isCurrent),
+  if (recordIds.length === 0) return;
+  await sql.runAsync(`UPDATE records SET position = ? * abs(position) WHERE id ${IN_JSON_LIST}`, [
+    isCurrent ? 1 : -1,
     JSON.stringify(recordIds),
   ]);
 }

@@ -73,7 +73,11 @@ export class Vault {
           transaction = new VaultTransaction(sql, this.cryptography, this.contents);
           return work(transaction);
         },
-        () => this.adoptChanges(transaction),
+        () => {
+          this.adoptChanges(transaction);
+          // The deletion is committed, so a failure, as on a full disk, is left to the vacuum after the next one.
+          if (transaction.hasDeletedRecords) this.database.runVacuum().catch(() => undefined);
+        },
       );
     } finally {
       this.pendingTransactionCount -= 1;

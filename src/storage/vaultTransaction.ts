@@ -54,6 +54,7 @@ export class VaultTransaction {
   keys: VaultKeys;
   recordCipher: RecordCipher;
   hasQueuedRecords = false;
+  hasDeletedRecords = false;
 
   constructor(
     readonly sql: SqlConnection,
@@ -123,6 +124,7 @@ export class VaultTransaction {
       .sort((first, second) => (versionIndexes.get(first.id) ?? -1) - (versionIndexes.get(second.id) ?? -1))
       .map(({ id, itemId }): Tombstone => ({ id, item: null, itemId, updatedAt }));
     for (const itemId of itemIds) this.changedRecords.set(itemId, null);
+    if (tombstones.length > 0) this.hasDeletedRecords = true;
     await this.storeRecords(tombstones, { shouldUpload: true });
   }
 
@@ -142,6 +144,7 @@ export class VaultTransaction {
     for (const [itemId, history] of histories) {
       const previous = this.getCurrentRecord(itemId);
       const remainingRecords = history.filter((record) => newRecords.get(record.id)?.item !== null);
+      if (remainingRecords.length < history.length) this.hasDeletedRecords = true;
       const current = remainingRecords.sort(compareRecords).at(-1) ?? null;
       if (current?.id === previous?.id) continue;
       this.changedRecords.set(itemId, current);

@@ -15,7 +15,7 @@ import { createDiskServices } from "./diskServices";
 import { NEW_PIN, OPERATIONS } from "./operations";
 
 const OPERATION_NAMES = Object.keys(OPERATIONS);
-const KILL_COUNT = Number(process.env.KILL_COUNT ?? 48);
+const KILL_COUNT = Number(process.env.KILL_COUNT ?? 56);
 const KILL_COUNT_PER_OPERATION = Math.ceil(KILL_COUNT / OPERATION_NAMES.length);
 const KILL_SEED = Number(process.env.KILL_SEED ?? 1);
 const KILL_TIMEOUT_MS = 30_000;

@@ -53,6 +53,18 @@ export const OPERATIONS: Record<string, (stores: Stores) => Promise<() => Promis
     return () => backup.restoreBackup(openedBackup, "replace");
   },
 
+  async deleteEntries({ database, vault }) {
+    const entryIds = vault
+      .getState()
+      .entries.slice(ENTRY_COUNT / 2)
+      .map((entry) => entry.id);
+    return async () => {
+      await vault.deletePermanently(entryIds);
+      // This transaction starts after the vacuum that the deletion queued.
+      await database.runTransaction(async () => undefined);
+    };
+  },
+
   async changePin({ session }) {
     return () => session.changePin(NEW_PIN);
   },

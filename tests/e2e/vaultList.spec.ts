@@ -3,6 +3,7 @@ import { expect, type Page, test } from "@playwright/test";
 import { buildEntry } from "../support/builders";
 import { clickButton, openPreview, openTab, runDevControl } from "../support/preview";
 import { swipeRowLeft } from "../support/swipeRowLeft";
+import { typePin } from "../support/syncPreview";
 
 /** The logins are "Site 100" to "Site 499". */
 function saveManyLogins(page: Page) {
@@ -50,6 +51,22 @@ test("a row is deleted with its swipe action", async ({ page }) => {
 
   await expect(page.getByText("“Site 101” moved to trash")).toBeVisible();
   await expect(page.getByRole("button", { name: /^Site 102/ })).toBeInViewport({ ratio: 0.95 });
+});
+
+test("a permanent deletion and the next save survive a restart", async ({ page }) => {
+  await openLongVault(page);
+  await page.evaluate(async () => {
+    const { vault } = globalThis.keydue.stores;
+    const [deletedEntry, editedEntry] = vault.getState().entries;
+    await vault.deletePermanently([deletedEntry.id]);
+    await vault.updateItems([editedEntry.id], { title: "Edited" });
+  });
+
+  await page.reload();
+  await typePin(page);
+
+  await expect(page.getByText("399 entries")).toBeVisible();
+  await expect(page.getByText("Edited")).toBeVisible();
 });
 
 test("the Undo toast leaves the add button free", async ({ page }) => {

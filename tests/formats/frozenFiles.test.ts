@@ -16,7 +16,7 @@ beforeEach(() => {
 });
 afterEach(() => rmSync(temporaryDirectory, { recursive: true }));
 
-describe.each(["v1"])("the files of format %s", (version) => {
+describe.each(["v1", "v2"])("the files of format %s", (version) => {
   const getPath = (fileName) => join(__dirname, "fixtures", version, fileName);
   const device = require(getPath("device.json"));
   const { records, settings } = require(getPath("expected.json"));

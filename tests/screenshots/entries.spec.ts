@@ -53,7 +53,7 @@ test("failed save", async ({ page }) => {
 test("damaged record", async ({ page }) => {
   await openSampleVault(page);
   await clickButton(page, "Lock now");
-  await executeSql(page, "UPDATE records SET envelope = zeroblob(64) WHERE rowid = 1");
+  await executeSql(page, "UPDATE records SET envelope = zeroblob(64) WHERE position = 1");
   await page.evaluate((pin) => globalThis.keydue.stores.session.submitPin(pin), TEST_PIN);
   await expect(page.getByText(/^1 saved item is damaged/)).toBeVisible();
   await captureScreen(page, "vault-damaged");
