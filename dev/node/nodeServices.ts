@@ -33,6 +33,8 @@ function createSqlConnection(sqlite: Sqlite.Database): SqlConnection {
 /** Real SQLite and OpenSSL, with stand-ins for the rest and no views. It imports no React Native module. */
 export function createNodeServices(databasePath = ":memory:"): NodeServices {
   const sqlite = new Sqlite(databasePath);
+  // As in the build of expo-sqlite.
+  sqlite.pragma("temp_store = MEMORY");
   const keychain = createMemoryStorage();
   return {
     ...createFakeServices(keychain),

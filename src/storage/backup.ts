@@ -7,7 +7,7 @@ import { isTrashed } from "@/domain/itemBase";
 import { findRedundantCopyIds } from "@/domain/redundantCopies";
 import type { Cryptography } from "@/services/cryptography";
 
-import { isMergeRecord, saveCategoryMerge } from "./categoryMerge";
+import { listTombstoneCandidateIds, saveCategoryMerge } from "./categoryMerge";
 import { compareRecords, type ItemRecord } from "./record";
 import { type ProgressListener, readStoredTypes } from "./recordRepository";
 import type { VaultTransaction } from "./vaultTransaction";
@@ -99,20 +99,15 @@ export async function readAllRecords(transaction: VaultTransaction): Promise<Ite
   return batches.flat();
 }
 
-/** The ids whose tombstone deletes `record`. A merge record is deleted with its parent. */
-function listDeletingIds(record: ItemRecord): string[] {
-  return isMergeRecord(record) && record.parentId ? [record.id, record.parentId] : [record.id];
-}
-
 /** A tombstone is final, so a permanently deleted record returns under a new id, or the id of its earlier return. */
 async function replaceDeletedIds(
   transaction: VaultTransaction,
   records: ItemRecord[],
   createUuid: () => string,
 ): Promise<ItemRecord[]> {
-  const storedTypes = await readStoredTypes(transaction.sql, records.flatMap(listDeletingIds));
+  const storedTypes = await readStoredTypes(transaction.sql, records.flatMap(listTombstoneCandidateIds));
   const deletedRecords = records.filter((record) =>
-    listDeletingIds(record).some((id) => storedTypes.get(id) === "tombstone"),
+    listTombstoneCandidateIds(record).some((id) => storedTypes.get(id) === "tombstone"),
   );
   const histories = await transaction.readHistories(deletedRecords.map((record) => record.item.id));
   const newIds = new Map<string | null, string>(

@@ -12,6 +12,11 @@ export function isMergeRecord(record: ItemRecord): boolean {
   return record.id.startsWith(MERGE_ID_PREFIX);
 }
 
+/** The ids whose tombstone deletes `record`. A merge record is deleted with its parent. */
+export function listTombstoneCandidateIds(record: ItemRecord): string[] {
+  return isMergeRecord(record) && record.parentId ? [record.id, record.parentId] : [record.id];
+}
+
 /** Lists the items that have tombstones and merge records, and no other rows. */
 async function listCandidateItemIds(sql: SqlConnection): Promise<string[]> {
   const rows = await sql.getAllAsync<{ itemId: string }>(
@@ -24,11 +29,13 @@ async function listCandidateItemIds(sql: SqlConnection): Promise<string[]> {
 }
 
 /** A parent that is absent, as when its phone could not upload a damaged row, was not deleted. */
-async function hasOnlyDeletedAncestors(sql: SqlConnection, history: ItemRecord[]): Promise<boolean> {
+async function hasOnlyDeletedParents(sql: SqlConnection, history: ItemRecord[]): Promise<boolean> {
   const recordIds = new Set(history.map((record) => record.id));
-  const ancestorIds = history.flatMap((record) => record.parentId ?? []).filter((id) => !recordIds.has(id));
-  const storedTypes = await readStoredTypes(sql, ancestorIds);
-  return ancestorIds.length > 0 && ancestorIds.every((id) => storedTypes.get(id) === "tombstone");
+  const externalParentIds = history
+    .flatMap((record) => record.parentId ?? [])
+    .filter((id) => !recordIds.has(id));
+  const storedTypes = await readStoredTypes(sql, externalParentIds);
+  return externalParentIds.length > 0 && externalParentIds.every((id) => storedTypes.get(id) === "tombstone");
 }
 
 /** A user's save survives a permanent deletion on a phone that never saw it, but a merge record must not. */
@@ -36,7 +43,7 @@ async function deleteOrphanedMergeRecords(transaction: VaultTransaction): Promis
   const histories = await transaction.readHistories(await listCandidateItemIds(transaction.sql));
   const orphanedItemIds: string[] = [];
   for (const [itemId, history] of histories) {
-    if (await hasOnlyDeletedAncestors(transaction.sql, history)) orphanedItemIds.push(itemId);
+    if (await hasOnlyDeletedParents(transaction.sql, history)) orphanedItemIds.push(itemId);
   }
   await transaction.deleteItemsPermanently(orphanedItemIds);
 }

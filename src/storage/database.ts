@@ -2,6 +2,7 @@ import type { SqlConnection } from "@/services/sqlConnection";
 
 import { applyMigrations } from "./migrations";
 import { createTaskQueue } from "./taskQueue";
+import { runRequestedVacuum } from "./vacuum";
 
 export interface Database {
   /**
@@ -12,8 +13,8 @@ export interface Database {
     work: (sql: SqlConnection) => Promise<Result>,
     onCommit?: () => void,
   ) => Promise<Result>;
-  /** Rewrites the file. `secure_delete` zeroes a deleted row, but not the copies that page splits left of it. */
-  runVacuum: () => Promise<void>;
+  /** Queues a VACUUM if one was requested. After an error, the request stays for the next call. */
+  enqueueVacuum: () => void;
 }
 
 // expo-sqlite's own transaction helpers either capture unrelated queries or open a second connection.
@@ -56,6 +57,8 @@ export function createDatabase(openSqlConnection: () => Promise<SqlConnection>):
         onCommit?.();
         return result;
       }),
-    runVacuum: () => enqueueTask(async () => connection?.execAsync("VACUUM")),
+    enqueueVacuum() {
+      enqueueTask(async () => connection && runRequestedVacuum(connection)).catch(() => undefined);
+    },
   };
 }

@@ -21,19 +21,20 @@ const MIGRATIONS = [
      PRIMARY KEY (collection, key_hash)
    );`,
   // `position` is negative unless the record is current. The rows that unlock reads are then adjacent, however long
-  // the history is. Its absolute value is the order of writing.
+  // the history is. Its absolute value is the order of writing, which AUTOINCREMENT keeps unique.
   `ALTER TABLE records RENAME TO previous_records;
    CREATE TABLE records (
      position INTEGER PRIMARY KEY AUTOINCREMENT,
      id TEXT NOT NULL UNIQUE,
      item_id TEXT NOT NULL,
-     is_current INTEGER GENERATED ALWAYS AS (position > 0),
      is_tombstone INTEGER NOT NULL,
      envelope BLOB NOT NULL
    );
    INSERT INTO records (id, item_id, is_tombstone, envelope)
      SELECT id, item_id, is_tombstone, envelope FROM previous_records ORDER BY rowid;
    UPDATE records SET position = -position WHERE id IN (SELECT id FROM previous_records WHERE is_current = 0);
+   CREATE TABLE vacuum_requests (id INTEGER PRIMARY KEY);
+   INSERT INTO vacuum_requests SELECT 1 FROM previous_records LIMIT 1;
    DROP TABLE previous_records;
    CREATE INDEX records_by_item ON records (item_id);
    CREATE INDEX tombstones ON records (is_tombstone) WHERE is_tombstone = 1;`,

@@ -156,12 +156,13 @@ export async function writeRecords(
         cipher.encryptRecord(record),
       ]),
     );
-    const supersededIds = batch.filter((record) => !isCurrent(record)).map((record) => record.id);
-    await setCurrentFlags(sql, supersededIds, false);
+    const nonCurrentIds = batch.filter((record) => !isCurrent(record)).map((record) => record.id);
+    await setCurrentFlags(sql, nonCurrentIds, false);
     onProgress?.(offset + batch.length, records.length);
   }
 }
 
+/** The flag is the sign of `position`, so a change moves the row. */
 export async function setCurrentFlags(
   sql: SqlConnection,
   recordIds: string[],

@@ -75,8 +75,7 @@ export class Vault {
         },
         () => {
           this.adoptChanges(transaction);
-          // The deletion is committed, so a failure, as on a full disk, is left to the vacuum after the next one.
-          if (transaction.hasDeletedRecords) this.database.runVacuum().catch(() => undefined);
+          if (transaction.shouldVacuum) this.database.enqueueVacuum();
         },
       );
     } finally {
@@ -138,5 +137,5 @@ export function openVault(
       currentRecords: new Map(records.map((record) => [record.item.id, record])),
       damagedRecordIds: new Set(damagedRecordIds),
     });
-  });
+  }, database.enqueueVacuum);
 }

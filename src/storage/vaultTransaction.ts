@@ -26,6 +26,7 @@ import {
   setCurrentFlags,
   writeRecords,
 } from "./recordRepository";
+import { requestVacuum } from "./vacuum";
 
 /** The decrypted state of an open vault. */
 export interface VaultContents {
@@ -54,7 +55,8 @@ export class VaultTransaction {
   keys: VaultKeys;
   recordCipher: RecordCipher;
   hasQueuedRecords = false;
-  hasDeletedRecords = false;
+  /** Runs a requested VACUUM after the commit. */
+  shouldVacuum = false;
 
   constructor(
     readonly sql: SqlConnection,
@@ -124,8 +126,10 @@ export class VaultTransaction {
       .sort((first, second) => (versionIndexes.get(first.id) ?? -1) - (versionIndexes.get(second.id) ?? -1))
       .map(({ id, itemId }): Tombstone => ({ id, item: null, itemId, updatedAt }));
     for (const itemId of itemIds) this.changedRecords.set(itemId, null);
-    if (tombstones.length > 0) this.hasDeletedRecords = true;
+    if (tombstones.length === 0) return;
     await this.storeRecords(tombstones, { shouldUpload: true });
+    await requestVacuum(this.sql);
+    this.shouldVacuum = true;
   }
 
   /**
@@ -133,7 +137,13 @@ export class VaultTransaction {
    * Returns the records that were stored.
    */
   async mergeRecords(records: VaultRecord[], options: MergeOptions): Promise<VaultRecord[]> {
-    const newRecords = await this.selectNewRecords(records, options);
+    const storedTypes = await readStoredTypes(
+      this.sql,
+      records.map((record) => record.id),
+    );
+    if (records.some((record) => !record.item && storedTypes.get(record.id) === "record"))
+      await requestVacuum(this.sql);
+    const newRecords = this.selectNewRecords(records, storedTypes, options);
     const histories = await this.readHistories([...new Set([...newRecords.values()].map(getRecordItemId))]);
     for (const record of newRecords.values()) {
       if (record.item) histories.get(record.item.id)?.push(record);
@@ -144,7 +154,6 @@ export class VaultTransaction {
     for (const [itemId, history] of histories) {
       const previous = this.getCurrentRecord(itemId);
       const remainingRecords = history.filter((record) => newRecords.get(record.id)?.item !== null);
-      if (remainingRecords.length < history.length) this.hasDeletedRecords = true;
       const current = remainingRecords.sort(compareRecords).at(-1) ?? null;
       if (current?.id === previous?.id) continue;
       this.changedRecords.set(itemId, current);
@@ -159,9 +168,9 @@ export class VaultTransaction {
 
   /**
    * Moves this phone's items into another vault: re-encrypts every record under `vaultKey` and queues it.
-   * The recovery slot wraps the previous key, so it is deleted. Returns the ids of the moved records.
+   * The recovery slot wraps the previous key, so it is deleted. Returns the moved records.
    */
-  async replaceVaultKey(vaultKey: Uint8Array): Promise<string[]> {
+  async replaceVaultKey(vaultKey: Uint8Array): Promise<ItemRecord[]> {
     const records = await readRecordsInWriteOrder(this.sql, this.recordCipher);
     this.keys = { masterKey: this.keys.masterKey, vaultKey };
     this.recordCipher = createRecordCipher(this.cryptography, vaultKey);
@@ -171,18 +180,16 @@ export class VaultTransaction {
     await enqueueAllRecords(this.sql);
     await writeVaultKeys(this.sql, this.cryptography, this.keys);
     await deleteKeySlot(this.sql, "recovery");
-    return records.map((record) => record.id);
+    return records;
   }
 
-  private async selectNewRecords(
+  /** Adds the selected records to `storedTypes`. */
+  private selectNewRecords(
     records: VaultRecord[],
+    storedTypes: Map<string, "record" | "tombstone">,
     { damagedRecordIds = [] }: MergeOptions,
-  ): Promise<Map<string, VaultRecord>> {
+  ): Map<string, VaultRecord> {
     const replaceableIds = new Set([...this.contents.damagedRecordIds, ...damagedRecordIds]);
-    const storedTypes = await readStoredTypes(
-      this.sql,
-      records.map((record) => record.id),
-    );
     const newRecords = new Map<string, VaultRecord>();
     for (const record of records) {
       const storedType = storedTypes.get(record.id);

@@ -132,7 +132,7 @@ describe("with one damaged row", () => {
 
 describe("when the newest version of an entry is damaged", () => {
   function damageCurrentRows({ services }) {
-    services.sqlite.exec("UPDATE records SET envelope = substr(envelope, 1, 80) WHERE is_current = 1");
+    services.sqlite.exec("UPDATE records SET envelope = substr(envelope, 1, 80) WHERE position > 0");
   }
 
   async function createDamagedVault() {

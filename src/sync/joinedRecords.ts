@@ -1,6 +1,6 @@
 import type { Cryptography } from "@/services/cryptography";
-import { isMergeRecord } from "@/storage/categoryMerge";
-import { getRecordItemId, type VaultRecord } from "@/storage/record";
+import { isMergeRecord, listTombstoneCandidateIds } from "@/storage/categoryMerge";
+import { getRecordItemId, type ItemRecord, type VaultRecord } from "@/storage/record";
 import type { VaultTransaction } from "@/storage/vaultTransaction";
 
 // Joined records are those that a phone had when it joined a vault. Vaults restored from one backup share record
@@ -9,8 +9,8 @@ import type { VaultTransaction } from "@/storage/vaultTransaction";
 const COLLECTION = "sync";
 const KEY = "joinedRecordIds";
 
-export function writeJoinedRecordIds({ localData }: VaultTransaction, recordIds: string[]): Promise<void> {
-  return localData.setValue(COLLECTION, KEY, recordIds);
+export function writeJoinedRecordIds({ localData }: VaultTransaction, records: ItemRecord[]): Promise<void> {
+  return localData.setValue(COLLECTION, KEY, records.flatMap(listTombstoneCandidateIds));
 }
 
 export async function readJoinedRecordIds({ localData }: VaultTransaction): Promise<Set<string>> {

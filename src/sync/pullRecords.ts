@@ -84,6 +84,7 @@ async function mergePage(transaction: VaultTransaction, pull: Pull, page: Record
 
   await updateConnection(transaction, { cursor: page.cursor });
   if (!page.hasMore) await deleteJoinedRecordIds(transaction);
+  transaction.shouldVacuum = !page.hasMore;
   return storedCount;
 }
 

@@ -4,6 +4,7 @@ import { join } from "node:path";
 
 import { createTestVault, readVaultContents, startStores } from "@tests/support/testVault";
 
+import { enqueueAllRecords } from "@/storage/outbox";
 import { parseRecoveryKey } from "@/sync/recoveryKey";
 
 import { createNodeServices } from "../../dev/node/nodeServices";
@@ -42,6 +43,16 @@ describe.each(["v1", "v2"])("the files of format %s", (version) => {
     expect(await readVaultContents(stores)).toMatchObject(expectedContents);
   });
 
+  test("each item is at its newest version", async () => {
+    const parentIds = new Set(records.map((record) => record.parentId));
+    const expectedItems = records.filter((record) => !parentIds.has(record.id)).map((record) => record.item);
+    const stores = await startOnFrozenVault();
+
+    await stores.session.submitPin(TEST_PIN);
+
+    expect(new Set(stores.session.getVault().listItems())).toEqual(new Set(expectedItems));
+  });
+
   test("the vault opens whole with its recovery key", async () => {
     const stores = await startOnFrozenVault();
 
@@ -58,4 +69,17 @@ describe.each(["v1", "v2"])("the files of format %s", (version) => {
 
     expect(await readVaultContents(stores)).toMatchObject(expectedContents);
   });
+});
+
+test("the migration from schema version 1 keeps the order of writing", async () => {
+  const databasePath = join(temporaryDirectory, "vault.db");
+  copyFileSync(join(__dirname, "fixtures", "v1", "vault.db"), databasePath);
+  const services = createNodeServices(databasePath);
+  const listIds = (query) => services.sqlite.prepare(query).pluck().all();
+  const expectedIds = listIds("SELECT id FROM records ORDER BY rowid");
+
+  const { stores } = await startStores(services);
+  await stores.database.runTransaction(enqueueAllRecords);
+
+  expect(listIds("SELECT record_id FROM outbox ORDER BY sequence")).toEqual(expectedIds);
 });

@@ -1,6 +1,12 @@
 import { buildEntry } from "@tests/support/builders";
 import { setUpFakeServer } from "@tests/support/fakeServer";
-import { createPairedPhone, createSyncedPhone, syncPhones } from "@tests/support/syncPhones";
+import {
+  createPairedPhone,
+  createPhone,
+  createSyncedPhone,
+  relockPhone,
+  syncPhones,
+} from "@tests/support/syncPhones";
 
 setUpFakeServer();
 
@@ -44,4 +50,24 @@ test("no ciphertext of a permanently deleted entry stays in the database of eith
     expect(phone.stores.vault.getState().entries).toHaveLength(ENTRY_COUNT / 2);
     expect(await countDeletedEnvelopes(phone, rows)).toBe(0);
   }
+});
+
+test("a vacuum that failed runs again after the next unlock", async () => {
+  const entries = Array.from({ length: 50 }, () => buildEntry());
+  const phone = await createPhone({ items: entries });
+  const { sqlite } = phone.services;
+  const countFreePages = () =>
+    phone.stores.database.runTransaction(async () => sqlite.pragma("freelist_count", { simple: true }));
+  const executeSql = sqlite.exec.bind(sqlite);
+  const execSpy = jest.spyOn(sqlite, "exec").mockImplementation((statements) => {
+    if (statements.startsWith("VACUUM")) throw new Error("SQLITE_FULL");
+    return executeSql(statements);
+  });
+  await phone.stores.vault.deletePermanently(entries.map((entry) => entry.id));
+  expect(await countFreePages()).toBeGreaterThan(0);
+  execSpy.mockRestore();
+
+  await relockPhone(phone);
+
+  expect(await countFreePages()).toBe(0);
 });

@@ -108,7 +108,7 @@ describe("an entry whose only readable record is that of a merge", () => {
     await stores.vault.saveItems([buildCategory({ name: "Work", createdAt: 1000 })]);
     await stores.backup.restoreBackup({ createdAt: 0, settings: {}, records: [] }, "merge");
     services.sqlite.exec(
-      "UPDATE records SET envelope = zeroblob(100) WHERE is_current = 0 AND is_tombstone = 0",
+      "UPDATE records SET envelope = zeroblob(100) WHERE position < 0 AND is_tombstone = 0",
     );
   }
 
@@ -132,6 +132,19 @@ describe("an entry whose only readable record is that of a merge", () => {
     await syncPhones(secondPhone, phone);
 
     expect([listTitles(phone), listTitles(secondPhone)]).toEqual([["Bank"], ["Bank"]]);
+  });
+
+  test("survives joining a vault that deleted it permanently", async () => {
+    const otherPhone = await createPhone();
+    await otherPhone.stores.backup.restoreBackup(backup, "merge");
+    await mergeAndDamageHistory(otherPhone);
+    await phone.stores.sync.createCloudCopy("First phone");
+    await syncPhones(phone);
+
+    await otherPhone.stores.sync.joinVault(await phone.stores.sync.createPairingOffer(), "Second phone");
+    await syncPhones(otherPhone, otherPhone, phone, otherPhone);
+
+    expect([listTitles(phone), listTitles(otherPhone)]).toEqual([["Bank"], ["Bank"]]);
   });
 
   test("is restored into a vault that deleted it permanently", async () => {
