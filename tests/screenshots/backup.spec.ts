@@ -52,10 +52,11 @@ test("backup and restore", async ({ page }) => {
     const [trashedEntry, copiedEntry] = vault.getState().entries;
     await vault.moveToTrash([trashedEntry.id]);
     await vault.deletePermanently([copiedEntry.id]);
-    await vault.saveItems([{ ...copiedEntry, id: crypto.randomUUID(), notes: "A second copy" }]);
+    await vault.saveItems([{ ...copiedEntry, id: crypto.randomUUID(), favorite: true }]);
   });
   await fillInput(page, "Backup password", PASSWORD);
   await clickButton(page, "Open backup");
+  await expect(page.getByText("Will be in this vault twice")).toBeVisible();
   await expect(page.getByText("Will stay in your trash")).toBeVisible();
   await captureScreen(page, "restore-merge");
   await page.getByRole("radio", { name: "Replace" }).click();
